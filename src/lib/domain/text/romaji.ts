@@ -1,0 +1,72 @@
+// Every function here takes folded text: lower-case letters without diacritics.
+
+/** Kunrei, wāpuro and traditional Hepburn spellings, mapped to modified Hepburn. */
+const HEPBURN_SPELLINGS: Record<string, string> = {
+  si: 'shi',
+  sy: 'sh',
+  ti: 'chi',
+  ty: 'ch',
+  tu: 'tsu',
+  cc: 'tc',
+  hu: 'fu',
+  shu: 'shu',
+  chu: 'chu',
+  cchu: 'tchu',
+  zi: 'ji',
+  zy: 'j',
+  jy: 'j',
+  di: 'ji',
+  dy: 'j',
+  du: 'zu',
+  dz: 'z',
+  kw: 'k',
+  m: 'n',
+  oh: 'o',
+};
+const OTHER_SPELLING = /(?:s|cc?)hu|[stzd][iy]|[thd]u|jy|cc|dz|kw|m(?=[bpm])|oh(?![aiueoy])/g;
+const OLD_YE = /([iu])ye/g;
+const LONG_SOUND = /o[ou]+|([aiuen])\1+/g;
+
+/** Letters with which other spellings of a Hepburn sound begin: "t" for chi, typed as "ti". */
+const OTHER_INITIALS: Record<string, string> = { c: 't', t: 'c', j: 'zd', z: 'd', f: 'h', n: 'm' };
+const SOUND_WITH_OTHER_INITIAL = /c(?=h)|t(?=c)|j|z|f(?=u)|n(?=[bpm])/g;
+
+export function convertToHepburn(text: string): string {
+  return text
+    .replace(OTHER_SPELLING, (spelling) => HEPBURN_SPELLINGS[spelling] ?? spelling)
+    .replace(OLD_YE, '$1e');
+}
+
+function shortenLongSounds(hepburn: string): string {
+  return hepburn.replace(LONG_SOUND, (sound) => sound.charAt(0));
+}
+
+/** Gives all romanisations of a word one spelling: "houjou", "hohjoh" and "hozyo" become "hojo". */
+export function normalizeRomaji(word: string): string {
+  return shortenLongSounds(convertToHepburn(word));
+}
+
+/**
+ * Returns the strings that a search key needs so that the normalised form of any part of
+ * `hepburn`, in any spelling, is contained in one of them.
+ */
+export function listRomajiForms(hepburn: string): string[] {
+  const normalized = shortenLongSounds(hepburn);
+  const forms = [normalized];
+
+  // The u of "ou" may begin a word instead of lengthening the o: "hojoujiyasu", "inoue".
+  for (let index = hepburn.indexOf('ou'); index >= 0; index = hepburn.indexOf('ou', index + 2)) {
+    forms.push(shortenLongSounds(hepburn.slice(index + 1)));
+  }
+
+  // A term may stop inside a syllable of another spelling: "kit" on the way to "kiti" (kichi).
+  for (const { 0: letter, index } of normalized.matchAll(SOUND_WITH_OTHER_INITIAL)) {
+    for (const initial of OTHER_INITIALS[letter] ?? '') {
+      forms.push(normalized.slice(0, index) + initial);
+    }
+  }
+  for (const { index } of normalized.matchAll(/[iu]e/g)) {
+    forms.push(`${normalized.slice(0, index + 1)}y`);
+  }
+  return forms;
+}
