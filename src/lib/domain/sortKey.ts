@@ -9,12 +9,13 @@ const LARGE_KANA = 'あいうえおつやゆよわかけ';
 const MARKS = /[\u0300-\u036f\u3099\u309a'’\p{Cf}]/gu;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\p{Cf}'’]*/gu;
 
+function findWords(text: string): string[] | null {
+  return convertKatakana(text.normalize('NFKD').toLowerCase()).match(WORD);
+}
+
 /** Returns the words of the reading, else of the name, in decomposed lower case and hiragana. */
 function listWords(name: string, kana: string): string[] {
-  const [words] = [kana, name]
-    .map((text) => convertKatakana(text.normalize('NFKD').toLowerCase()).match(WORD))
-    .filter((candidate) => candidate !== null);
-  return words ?? [];
+  return findWords(kana) ?? findWords(name) ?? [];
 }
 
 /** Removes what dictionary order only uses to break ties: voicing, small kana and macrons. */

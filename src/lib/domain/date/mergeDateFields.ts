@@ -1,16 +1,27 @@
-import type { DateFields } from './readDateFields';
-import type { ParseHistDateErrorCode } from './types';
+import type { DateFields, ParseHistDateErrorCode } from './types';
 
-/** Of two complete dates of one day, the one in the Japanese calendar is kept. */
+function isJapanese({ eras, calendar }: DateFields): boolean {
+  return calendar === 'japanese' || (eras !== undefined && calendar !== 'western');
+}
+
+function listYearsOfEra({ eras = [], eraYear = 1 }: DateFields): number[] {
+  return eras.map((era) => era.firstYear + eraYear - 1);
+}
+
+/** 元亀4年 and 天正元年 name the same year; 天正10年 and 慶長5年 do not. */
+function haveDifferentEraYears(a: DateFields, b: DateFields): boolean {
+  if (!a.eras || !b.eras) return false;
+  return !listYearsOfEra(a).some((year) => listYearsOfEra(b).includes(year));
+}
+
+/** Of two dates for one day, the one in the Japanese calendar is kept. */
 function mergeEquivalentDates(main: DateFields, note: DateFields): DateFields | 'dateRange' {
-  const isJapanese = ({ eras, calendar }: DateFields): boolean =>
-    calendar === 'japanese' || (eras !== undefined && calendar !== 'western');
   const [kept, other] = isJapanese(note) && !isJapanese(main) ? [note, main] : [main, note];
+  const isSameDay = kept.month === other.month && kept.day === other.day;
+  const canBeOtherCalendar = isJapanese(kept) ? !isJapanese(other) : other.calendar === 'western';
+  if (!isSameDay && !canBeOtherCalendar) return 'dateRange';
 
-  if (kept.eras) {
-    // Without a year of its own, the other date shares the year that was given.
-    return other.eras ? kept : { ...kept, year: kept.year ?? other.year };
-  }
+  if (kept.eras) return { ...kept, year: kept.year ?? other.year };
   const { year = other.year } = kept;
   if (year === undefined || other.year === undefined) return { ...kept, year };
   if (Math.abs(year - other.year) > 1) return 'dateRange';
@@ -24,6 +35,7 @@ export function mergeDateFields(
   main: DateFields,
   note: DateFields,
 ): DateFields | ParseHistDateErrorCode {
+  if (haveDifferentEraYears(main, note)) return 'dateRange';
   if (main.month !== undefined && note.month !== undefined) return mergeEquivalentDates(main, note);
   if (main.year !== undefined && note.year !== undefined && main.year !== note.year) {
     return 'dateRange';
@@ -42,6 +54,7 @@ export function mergeDateFields(
     eraYear,
     year: detailed.year ?? other.year,
     day: detailed.day ?? other.day,
+    hasWeekday: detailed.hasWeekday || other.hasWeekday,
     isLeapMonth: detailed.isLeapMonth || other.isLeapMonth,
     calendar: (isCalendarNote ? other.calendar : undefined) ?? detailed.calendar ?? impliedCalendar,
   };

@@ -46,6 +46,7 @@ function normalizePunctuation(text: string): string {
     .replace(FOOTNOTE, '')
     .replace(/[[{【〔〈《<]/g, '(')
     .replace(/[\]}】〕〉》>]/g, ')')
+    .replace(/^(\d{4}) ?[–—] ?(\d\d?)$/, '$1~$2') // "1550–1" is a range, "1550-1" a month.
     .replace(/[‐-―−⁃─]|ー(?=\s*\d)/g, '-')
     .replace(/[〜∼]/g, '~')
     .replace(/[・·。]/g, '.')

@@ -1,19 +1,7 @@
-import type { Era } from './eraTable';
+import { assignNumbers } from './assignNumbers';
 import { findEras } from './findEras';
-import type { Calendar, ParseHistDateErrorCode } from './types';
+import type { DateFields, ParseHistDateErrorCode } from './types';
 import { MONTH_NAMES } from './westernCalendar';
-
-/** What one date, without its brackets, states. Nothing is validated yet. */
-export interface DateFields {
-  year?: number;
-  /** Every era with the typed name; more than one for homophones. */
-  eras?: Era[];
-  eraYear?: number;
-  month?: number;
-  day?: number | 'last';
-  isLeapMonth?: boolean;
-  calendar?: Calendar;
-}
 
 const JAPANESE_CALENDAR =
   /旧暦|和暦|太陰太陽暦|太?陰暦|旧(?= ?閏?\d)|\b(?:lunar|lunisolar|japanese)\b/;
@@ -31,6 +19,9 @@ const YEAR_BEFORE_ERA = new RegExp(`(\\d+) year +(${NAME}+(?: ${NAME}+)?)`);
 const YEAR_AFTER_ERA = new RegExp(
   `((?:(?![年月日])${NAME})+(?: (?!year)[a-z]+)?)[ .]*(?:year +)?(\\d+) *年?`,
 );
+
+// "month 6, day 2" rather than "6th month, 2nd day": a number follows the last label.
+const NUMBER_AFTER_LABEL = /\b(?:month|day) +\d{1,2}\b(?!.*\b(?:year|month|day)\b)/;
 
 /** Text from which recognised pieces are removed one at a time. */
 class Remainder {
@@ -52,14 +43,10 @@ function takeLabelledFields(remainder: Remainder): DateFields {
   const fields: DateFields = {};
   if (remainder.take(WESTERN_CALENDAR)) fields.calendar = 'western';
   if (remainder.take(JAPANESE_CALENDAR)) fields.calendar = 'japanese';
-  remainder.take(WEEKDAY);
+  fields.hasWeekday = remainder.take(WEEKDAY) !== null;
   fields.isLeapMonth = remainder.take(/閏/) !== null;
 
-  // "month 6, day 2" or "6th month, 2nd day": the last label tells on which side the numbers are.
-  const isLabelFirst =
-    /\b(?:month|day) +\d{1,2}\b(?! *(?:year|month|day)\b)(?!.*\b(?:month|day)\b)/.test(
-      remainder.text,
-    );
+  const isLabelFirst = NUMBER_AFTER_LABEL.test(remainder.text);
   const countedMonth = remainder.takeNumber(
     isLabelFirst ? /month +(\d+)/ : /(\d+) +(?:month|moon)/,
   );
@@ -84,43 +71,6 @@ function takeEra(remainder: Remainder): { name: string; year: number } | undefin
   return nameFirst ? { name: nameFirst[1] ?? '', year: Number(nameFirst[2]) } : undefined;
 }
 
-/** Reads "21/10/1600" and "10/21/1600", where only one of the numbers can be the month. */
-function assignYearLast(
-  fields: DateFields,
-  first: number,
-  second: number,
-): DateFields | ParseHistDateErrorCode {
-  if (first !== second && first <= 12 && second <= 12) return 'ambiguousDayMonthOrder';
-  const [month, day] = first > 12 ? [second, first] : [first, second];
-  return { ...fields, month, day, calendar: fields.calendar ?? 'western' };
-}
-
-/** Assigns numbers without a label to the fields that are still unset. */
-function assignNumbers(fields: DateFields, numbers: number[]): DateFields | ParseHistDateErrorCode {
-  const result = { ...fields };
-  const [first = 0, second = 0] = numbers;
-  const yearIndex = numbers.findIndex((number) => number >= 100);
-  const smallNumbers = numbers.filter((_, index) => index !== yearIndex);
-  if (yearIndex >= 0) {
-    if (fields.year !== undefined || smallNumbers.some((number) => number >= 100))
-      return 'dateRange';
-    result.year = numbers[yearIndex];
-  }
-
-  if (result.year === undefined && !fields.eras) {
-    const partCount = numbers.length + (fields.month === undefined ? 0 : 1);
-    if (partCount === 1 && fields.month === undefined) return { ...result, year: first };
-    if (partCount >= 3 || numbers.some((number) => number > 31)) return 'incompleteYear';
-  } else if (fields.month === undefined && !fields.eras && smallNumbers.length === 2) {
-    if (yearIndex === 2) return assignYearLast(result, first, second);
-    if (yearIndex === 1) return 'unrecognizedFormat';
-  }
-
-  result.month ??= smallNumbers.shift();
-  result.day ??= smallNumbers.shift();
-  return smallNumbers.length > 0 ? 'unrecognizedFormat' : result;
-}
-
 /** Reads normalised text that holds one date and no brackets. */
 export function readDateFields(text: string): DateFields | ParseHistDateErrorCode {
   const remainder = new Remainder(text.replace(FILLER_WORD, ' ').trim());
@@ -128,7 +78,7 @@ export function readDateFields(text: string): DateFields | ParseHistDateErrorCod
 
   const namedMonth = takeMonthName(remainder);
   if (namedMonth !== undefined) {
-    if (fields.month !== undefined) return 'dateRange';
+    if (fields.month !== undefined || MONTH_NAME.test(remainder.text)) return 'dateRange';
     fields.month = namedMonth;
     fields.calendar ??= 'western';
   }
@@ -141,6 +91,8 @@ export function readDateFields(text: string): DateFields | ParseHistDateErrorCod
     if (fields.eras.length === 0) return era.year < 100 ? 'unknownEra' : 'unrecognizedFormat';
   }
   fields.year = remainder.takeNumber(/(\d+) *年/);
+  // A second era year, with or without its name: "天正6-8年".
+  if (era && fields.year !== undefined && fields.year < 100) return 'dateRange';
 
   if (/\d *[年月日]/.test(remainder.text)) return 'dateRange';
   if (/[^\d ./-]/.test(remainder.text)) {

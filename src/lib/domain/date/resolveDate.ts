@@ -2,8 +2,7 @@ import { formatEraYear, formatYearOfEra } from '../era';
 import { findHistDateError, getDefaultCalendar } from '../histDate';
 import { EARLY_ERAS, type Era } from './eraTable';
 import { findLunisolarMonth } from './lunisolarCalendar';
-import type { DateFields } from './readDateFields';
-import type { HistDate, ParseHistDateErrorCode } from './types';
+import type { DateFields, HistDate, ParseHistDateErrorCode } from './types';
 import { getWesternMonthLength } from './westernCalendar';
 
 /** Lunisolar months from this one can fall in the next Western year. */
@@ -70,8 +69,9 @@ function resolveYear(fields: DateFields): HistDate | ParseHistDateErrorCode {
   if (year === undefined)
     return (month ?? day) === undefined ? 'unrecognizedFormat' : 'missingYear';
   if (year < 100 && month !== undefined) return 'incompleteYear';
-  // Only a Western month has a day 31.
-  const isWestern = day === 31 && !fields.isLeapMonth && fields.calendar === undefined;
+  // Only Western dates have a day 31 or are printed with a weekday.
+  const isWestern =
+    (day === 31 || fields.hasWeekday) && !fields.isLeapMonth && fields.calendar === undefined;
   return buildDate(isWestern ? { ...fields, calendar: 'western' } : fields, year);
 }
 

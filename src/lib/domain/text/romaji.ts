@@ -1,11 +1,16 @@
 // Every function here takes folded text: lower-case letters without diacritics.
 
-/** Kunrei, wāpuro and traditional Hepburn spellings, mapped to modified Hepburn. */
+/**
+ * Kunrei, wāpuro and traditional Hepburn spellings, mapped to modified Hepburn. "shu" and "chu"
+ * map to themselves so that their "hu" is not read as ふ.
+ */
 const HEPBURN_SPELLINGS: Record<string, string> = {
   si: 'shi',
   sy: 'sh',
   ti: 'chi',
   ty: 'ch',
+  cy: 'ch',
+  ccy: 'tch',
   tu: 'tsu',
   cc: 'tc',
   hu: 'fu',
@@ -23,13 +28,23 @@ const HEPBURN_SPELLINGS: Record<string, string> = {
   m: 'n',
   oh: 'o',
 };
-const OTHER_SPELLING = /(?:s|cc?)hu|[stzd][iy]|[thd]u|jy|cc|dz|kw|m(?=[bpm])|oh(?![aiueoy])/g;
+const OTHER_SPELLING = /(?:s|cc?)hu|[stzd][iy]|[thd]u|jy|cc?y|cc|dz|kw|m(?=[bpm])|oh(?![aiueoy])/g;
 const OLD_YE = /([iu])ye/g;
 const LONG_SOUND = /o[ou]+|([aiuen])\1+/g;
 
 /** Letters with which other spellings of a Hepburn sound begin: "t" for chi, typed as "ti". */
-const OTHER_INITIALS: Record<string, string> = { c: 't', t: 'c', j: 'zd', z: 'd', f: 'h', n: 'm' };
-const SOUND_WITH_OTHER_INITIAL = /c(?=h)|t(?=c)|j|z|f(?=u)|n(?=[bpm])/g;
+const OTHER_INITIALS: Record<string, string> = {
+  c: 't',
+  t: 'c',
+  j: 'zd',
+  z: 'd',
+  f: 'h',
+  n: 'm',
+  e: 'y',
+};
+const SOUND_WITH_OTHER_INITIAL = /c(?=h)|t(?=c)|j|z|f(?=u)|n(?=[bpm])|e(?<=[iuo]e)/g;
+
+const MAX_WORD_LENGTH = 20;
 
 export function convertToHepburn(text: string): string {
   return text
@@ -46,27 +61,25 @@ export function normalizeRomaji(word: string): string {
   return shortenLongSounds(convertToHepburn(word));
 }
 
+/** A term may stop inside a syllable of another spelling: "kit" on the way to "kiti" (kichi). */
+function listUnfinishedSpellings(normalized: string): string[] {
+  const spellings: string[] = [];
+  for (const { 0: letter, index } of normalized.matchAll(SOUND_WITH_OTHER_INITIAL)) {
+    const head = normalized.slice(0, index);
+    for (const initial of OTHER_INITIALS[letter] ?? '') spellings.push(head + initial);
+  }
+  return spellings;
+}
+
 /**
  * Returns the strings that a search key needs so that the normalised form of any part of
  * `hepburn`, in any spelling, is contained in one of them.
  */
 export function listRomajiForms(hepburn: string): string[] {
-  const normalized = shortenLongSounds(hepburn);
-  const forms = [normalized];
-
+  const forms = [shortenLongSounds(hepburn)];
   // The u of "ou" may begin a word instead of lengthening the o: "hojoujiyasu", "inoue".
   for (let index = hepburn.indexOf('ou'); index >= 0; index = hepburn.indexOf('ou', index + 2)) {
-    forms.push(shortenLongSounds(hepburn.slice(index + 1)));
+    forms.push(shortenLongSounds(hepburn.slice(index + 1, index + 1 + MAX_WORD_LENGTH)));
   }
-
-  // A term may stop inside a syllable of another spelling: "kit" on the way to "kiti" (kichi).
-  for (const { 0: letter, index } of normalized.matchAll(SOUND_WITH_OTHER_INITIAL)) {
-    for (const initial of OTHER_INITIALS[letter] ?? '') {
-      forms.push(normalized.slice(0, index) + initial);
-    }
-  }
-  for (const { index } of normalized.matchAll(/[iu]e/g)) {
-    forms.push(`${normalized.slice(0, index + 1)}y`);
-  }
-  return forms;
+  return forms.concat(...forms.map(listUnfinishedSpellings));
 }
