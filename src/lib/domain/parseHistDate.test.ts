@@ -24,6 +24,7 @@ const SPELLINGS = [
     |Tensho 10|TENSHOU 10|Tenshô 10|Tenshoh 10|Tensyo 10|Tenshō 10 (1582)|1582 (Tenshō 10)
     |10th year of Tenshō|the tenth year of the Tenshō era|Tenshō era, year 10|てんしょう10年
     |テンショウ10年|天正（てんしょう）10年|1582[1]|1582年[注釈 2]|1582¹|\u200b15\u00ad82\ufeff|(1582)|1582.
+    |Year 10 of Tenshō|1582C.E.|1582-00-00|1582年某月
     |1582年夏|summer 1582|d. 1582|1582年没|「天正10年」|天正10年（1582年）に`,
   ],
   [
@@ -38,6 +39,7 @@ const SPELLINGS = [
     |2nd day of the 6th month of Tenshō 10|the second day of the sixth month, Tenshō 10
     |Tenshō 10, 6th month, 2nd day|Tenshō 10, 2nd day of the 6th month|Tenshō 10/6/2
     |天正10年6月2日（1582年6月21日）（49歳没）|天正10年6月2日 1582年6月21日
+    |天正10年6月2日午前4時|天正10年6月2日 卯の刻|天正十年六月初二日|てんしょう10ねん6がつ2にち
     |1582, month 6, day 2|1582 (Tenshō 10, 2nd day of the 6th month)|6th lunar month, 2nd day, 1582`,
   ],
   [createDate(1582, 6), '1582/6|1582-06|6/1582|1582年6月|天正10年6月上旬|6th month of 1582'],
@@ -82,7 +84,10 @@ const SPELLINGS = [
   ],
   [createDate(1573, 4, undefined, { eraText: '天正元年' }), '天正元年4月'],
   [createDate(1573, 4), '元亀4年4月'],
-  [createDate(1573, undefined, undefined, { eraText: '元亀4年' }), '元亀4年|元亀4年（天正元年）'],
+  [
+    createDate(1573, undefined, undefined, { eraText: '元亀4年' }),
+    '元亀4年|元亀4年（天正元年）|1573年（元亀4年・天正元年）',
+  ],
   [createDate(1221, undefined, undefined, { eraText: '承久3年' }), '承久3年|Jōkyū 3'],
   [createDate(1382, undefined, undefined, { eraText: '弘和2年' }), 'Kōwa 2 (1382)'],
   [createDate(15), '15|15年'],
@@ -93,12 +98,13 @@ const REFUSALS = {
   tooLong: '1'.repeat(100_000),
   unrecognizedFormat: 'unknown|不詳|?|織田信長|1582/6/2/3|1582x|()',
   missingYear: '6月2日|June 2|6/2|天正|Tenshō',
-  incompleteYear: '10年6月2日|6/2/82|21 June 82',
+  incompleteYear: '10年6月2日|6/2/82|21 June 82|15??|158?',
   ambiguousDayMonthOrder: '6/2/1582|02.06.1582',
   dateRange: `1534–1582|1578-80|1582/83|1534年〜1582年|1534年 - 1582年|1582 or 1583|1580s|1580年代
     |16th century|天正年間|天正6年〜8年|天正6-8年|1582年6月2日-13日|1582年6月2-13日|2–13 June 1582
     |June 2–13, 1582|June–July 1582|before 1582|1582年以降|1582 (1590)|1534–|天正6年、天正8年
-    |天正10年（慶長5年）|1550–1|1582年6月2日、1582年6月13日`,
+    |天正10年（慶長5年）|1550–1|〜1582
+    |1582年6月2日、1582年6月13日`,
   unknownEra: '天王10年|Tenshu 10',
   ambiguousEra: 'Kōwa 2|こうわ2年',
   eraYearOutOfRange: '天正21年|天正0年|元亀5年|Tenshō 25|昭和65年',

@@ -1,6 +1,7 @@
 import { mergeDateFields } from './date/mergeDateFields';
 import { normalizeDateText } from './date/normalizeDateText';
 import {
+  hasUnknownDigits,
   isBeforeCommonEra,
   isPeriod,
   removeAnnotations,
@@ -19,7 +20,8 @@ const MAX_TEXT_LENGTH = 200;
 
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const BRACKETED_NOTE = /\(([^()]*)\)?/g;
-const GAP_BETWEEN_DATES = /(?<=日)[ /=]+(?=.*\d月)/;
+// Between two full dates, or between two era years: "慶長20年/元和1年".
+const GAP_BETWEEN_DATES = /(?<=日)[ /=]+(?=.*\d月)|(?<=年)[ /.=]+(?=\D{2}\d\d?年)/;
 
 /** Returns the date outside the brackets, followed by each note and equivalent date. */
 function splitParts(text: string): string[] {
@@ -50,6 +52,7 @@ export function parseHistDate(text: string): ParseHistDateResult {
   if (text.length > MAX_TEXT_LENGTH) return { success: false, errorCode: 'tooLong' };
   const normalizedText = normalizeDateText(text);
   if (normalizedText === '') return { success: false, errorCode: 'empty' };
+  if (hasUnknownDigits(normalizedText)) return { success: false, errorCode: 'incompleteYear' };
 
   const exactText = removeApproxMarks(normalizedText);
   const date = parseNormalizedText(removeAnnotations(exactText));

@@ -31,6 +31,8 @@ const NAME_MATCHES = [
   ['あづち', 'azuchi|aduti|Adzuchi|あずち'],
   ['ふじわら', 'fujiwara|huziwara|hudiwara'],
   ['えっちゅう', 'Etchū|ecchuu|ettyuu'],
+  ['くろだ かんべえ', 'Kanbē|Kanbei|Kambee|kanbe'],
+  ['Kuroda Kanbē', 'Kanbei|かんべえ'],
   ['はっとり', 'hattori'],
   ['いえやす', 'Ieyasu|Iyeyasu'],
   ['けんにょ', "kennyo|ken'nyo|kennnyo"],
@@ -62,6 +64,7 @@ const NAME_MISMATCHES = [
   ['上杉謙信の城', '信之助'],
   ['さいとう', 'sato'],
   ['ほまれ', 'honma|hon'],
+  ['たけだ', 'kei'],
   ['タケ丸', 'たが'],
   ['のぶなが', '之'],
 ];

@@ -33,6 +33,7 @@ function normalizeCharacters(text: string): string {
   const normalized = text
     .replace(/[¹²³⁰⁴-⁹]/g, '') // Footnote numbers, which NFKD would turn into digits.
     .replace(/´/g, "'")
+    .replace(/^\s*[〜～]/, 'until ') // Unlike a leading ASCII tilde, which means "about".
     .normalize('NFKD')
     .replace(INVISIBLE, '')
     .normalize('NFC')
@@ -66,9 +67,13 @@ function replaceJapaneseWords(text: string): string {
     .replace(/朔日?|ついたち/, '1日')
     .replace(/末日|みそか|晦日?/, '晦日')
     .replace(/元(?=年|\s*\(|$)|がんねん/g, '1')
+    .replace(/(?:午[前後])?\d+時(?:\d+分)?|.の?刻/, ' ')
     .replace(SEXAGENARY_SIGN, ' ')
+    .replace(/初(?=\d+日)/, '')
     .replace(/[壬潤後]の?(?= ?\d+ ?月)|うるう/g, '閏')
-    .replace(/ねん/g, '年');
+    .replace(/ねん/g, '年')
+    .replace(/がつ/g, '月')
+    .replace(/にち/g, '日');
 }
 
 function replaceEnglishWords(text: string): string {
@@ -78,6 +83,8 @@ function replaceEnglishWords(text: string): string {
       String((TENS[tens ?? ''] ?? 0) + ORDINAL_WORDS.indexOf(word) + 1),
     )
     .replace(/(\d)(?:st|nd|rd|th)\b/g, '$1')
+    .replace(/\byear (\d\d?) of\b/, '$1 year')
+    .replace(/(\d)(?=c\.?e\b|a\.?d\b)/, '$1 ')
     .replace(/\bgan ?nen\b/g, '1年')
     .replace(/(\d)[- ]?nen\b/g, '$1年')
     .replace(/(\d)[- ]?gatsu\b/g, '$1月')

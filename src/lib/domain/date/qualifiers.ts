@@ -2,7 +2,7 @@
 
 const APPROX_MARKS = [
   /\b(?:circa|ca?(?!\.?e\b)|about|abt|around|approx(?:imately)?|probably)(?![a-z])\.?/g,
-  /頃|ごろ|ころ|約|およそ|前後|推定|か(?=\)|$)/g,
+  /頃|ごろ|ころ|約|およそ|前後|推定|[かカ](?=\)|$)/g,
   /^[~≈]|\?/g,
 ];
 
@@ -15,6 +15,8 @@ const ANNOTATIONS = [
   // A part of the year, month or day, which a HistDate cannot hold.
   /\b(?:early|mid|late|spring|summer|autumn|fall|winter)\b/g,
   /[上中下初]旬|[初晩]?[春夏秋冬]|初頭|初め|末|未明|早朝|吉日|t?\d\d:\d\d(?::[\d.]+)?z?/g,
+  // An unknown month or day.
+  /(?:-00)+$|某[月日]|(?:月?日)不[詳明]/g,
   // A reading in brackets, and a particle copied from the end of a phrase.
   /\([ぁ-ゖ ]+\)|(?<=[年月日)])(?:には?|の|は)\.?$/g,
 ];
@@ -40,6 +42,11 @@ export function removeApproxMarks(text: string): string {
 
 export function removeAnnotations(text: string): string {
   return removeAll(text, ANNOTATIONS);
+}
+
+/** Recognises "15??" and "158?", where a question mark stands for a digit. */
+export function hasUnknownDigits(text: string): boolean {
+  return /\b1\d(?:\d\?|\?\?)/.test(text);
 }
 
 export function isBeforeCommonEra(text: string): boolean {

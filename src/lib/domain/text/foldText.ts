@@ -14,10 +14,14 @@ const KE_AS_PARTICLE = new RegExp(
 const IGNORED = /['`´‘’ʻʼ\u0300-\u036f\ufe00-\ufe0f\u{e0100}-\u{e01ef}\p{Cf}]/gu;
 const HYPHEN = /[-‐]/;
 const SEPARATOR = /[\p{P}\p{Z}\p{Cc}\p{Sm}\p{Sk}]/u;
+// Characters that fold differently depending on their neighbours.
+const CONTEXT_DEPENDENT = /[ケｹーｰ々〻ヽヾﾞﾟ\u3099-\u309e]/;
+const FOLDABLE = /[^a-z0-9 ぁ-ちっつて-わをん]/gu;
 const VOICING_MARK = '\u3099';
 const SEMI_VOICING_MARK = '\u309a';
 
 const EQUIVALENTS: Record<string, string> = {
+  ē: 'ee',
   ぢ: 'じ',
   づ: 'ず',
   ゐ: 'い',
@@ -80,5 +84,6 @@ export function foldCharacters(text: string): string[] {
 }
 
 export function foldText(text: string): string {
-  return foldCharacters(text).join('');
+  if (CONTEXT_DEPENDENT.test(text)) return foldCharacters(text).join('');
+  return text.replace(FOLDABLE, foldCharacter);
 }

@@ -64,9 +64,12 @@ export function normalizeRomaji(word: string): string {
 /** A term may stop inside a syllable of another spelling: "kit" on the way to "kiti" (kichi). */
 function listUnfinishedSpellings(normalized: string): string[] {
   const spellings: string[] = [];
-  for (const { 0: letter, index } of normalized.matchAll(SOUND_WITH_OTHER_INITIAL)) {
-    const head = normalized.slice(0, index);
-    for (const initial of OTHER_INITIALS[letter] ?? '') spellings.push(head + initial);
+  // exec instead of matchAll, which copies the pattern on every call.
+  let match = SOUND_WITH_OTHER_INITIAL.exec(normalized);
+  while (match) {
+    const head = normalized.slice(0, match.index);
+    for (const initial of OTHER_INITIALS[match[0]] ?? '') spellings.push(head + initial);
+    match = SOUND_WITH_OTHER_INITIAL.exec(normalized);
   }
   return spellings;
 }
@@ -77,6 +80,8 @@ function listUnfinishedSpellings(normalized: string): string[] {
  */
 export function listRomajiForms(hepburn: string): string[] {
   const forms = [shortenLongSounds(hepburn)];
+  // A long e is also written "ei": かんべえ is Kanbē or Kanbei.
+  if (hepburn.includes('ee')) forms.push(shortenLongSounds(hepburn.replace(/ee/g, 'ei')));
   // The u of "ou" may begin a word instead of lengthening the o: "hojoujiyasu", "inoue".
   for (let index = hepburn.indexOf('ou'); index >= 0; index = hepburn.indexOf('ou', index + 2)) {
     forms.push(shortenLongSounds(hepburn.slice(index + 1, index + 1 + MAX_WORD_LENGTH)));

@@ -3,6 +3,7 @@
 import { foldText, KANJI } from './foldText';
 import { guessReadings } from './guessReadings';
 import { romanizeKana } from './kana';
+import { memoize } from './memoize';
 import { convertToHepburn, listRomajiForms, normalizeRomaji } from './romaji';
 
 const LATIN_WORD = /[a-z]+/g;
@@ -63,12 +64,14 @@ export function buildSearchKey(texts: string[]): string {
   return joinForms(texts.flatMap(listNameForms));
 }
 
+const listProseWordForms = memoize((word) =>
+  listLatinForms(word.split('-').map(convertToHepburn).join('')),
+);
+
 function listProseForms(text: string): string[] {
   const foldedText = foldText(text);
   const words = Array.from(new Set(foldedText.match(HYPHENATED_LATIN_WORD)));
-  const latinForms = words.flatMap((word) =>
-    listLatinForms(word.split('-').map(convertToHepburn).join('')),
-  );
+  const latinForms = words.flatMap(listProseWordForms);
   const runs = Array.from(new Set(foldedText.match(NON_LATIN_RUN)));
   const nonLatinForms = runs.flatMap((run) => {
     const respelledPhrases = run
