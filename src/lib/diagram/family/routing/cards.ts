@@ -1,0 +1,75 @@
+import type { Person } from '../buildFamilyGraph';
+import { LANE_SPACING } from '../dimensions';
+
+export interface Card {
+  person: Person;
+  x: number;
+  rowIndex: number;
+  /** Index in the row, from the left. */
+  columnIndex: number;
+}
+
+/** Open interval of x. */
+export interface Interval {
+  min: number;
+  max: number;
+}
+
+/** Distance that a port keeps from the rounded corner of its card. */
+const PORT_INSET = 8;
+
+export function areNeighbours(first: Card, second: Card): boolean {
+  return (
+    first.rowIndex === second.rowIndex && Math.abs(first.columnIndex - second.columnIndex) === 1
+  );
+}
+
+/** Returns the intervals in which no line may pass `row`: cards, and the gaps within couples. */
+export function getObstacles(row: Card[], nodeWidth: number): Interval[] {
+  const reach = nodeWidth / 2 + LANE_SPACING;
+  return row.map((card, index) => {
+    const next = row[index + 1];
+    const isMarriedToNext = next && card.person.spouses.includes(next.person);
+    return { min: card.x - reach, max: (isMarriedToNext ? next.x : card.x) + reach };
+  });
+}
+
+export function getLineObstacle(x: number): Interval {
+  return { min: x - LANE_SPACING, max: x + LANE_SPACING };
+}
+
+/** Returns the x nearest to `preferredX` that lies in none of `obstacles`. */
+export function findFreeX(preferredX: number, obstacles: Interval[]): number {
+  const escape = (side: keyof Interval): number => {
+    let x = preferredX;
+    const containsX = ({ min, max }: Interval): boolean => min < x && x < max;
+    for (let hit = obstacles.find(containsX); hit; hit = obstacles.find(containsX)) x = hit[side];
+    return x;
+  };
+  const right = escape('max');
+  if (right === preferredX) return preferredX;
+  const left = escape('min');
+  return preferredX - left < right - preferredX ? left : right;
+}
+
+/** Returns the x on `card`, near `preferredX`, that keeps clear of the lines at `occupiedXs`. */
+export function findPortX(
+  card: Card,
+  nodeWidth: number,
+  preferredX: number,
+  occupiedXs: number[],
+): number {
+  const reach = nodeWidth / 2 - PORT_INSET;
+  const nearbyXs = occupiedXs.filter((x) => x > card.x - nodeWidth && x < card.x + nodeWidth);
+  const getClearance = (candidate: number): number =>
+    nearbyXs.reduce((clearance, x) => Math.min(clearance, Math.abs(x - candidate)), LANE_SPACING);
+
+  let bestX = Math.min(Math.max(preferredX, card.x - reach), card.x + reach);
+  if (getClearance(bestX) === LANE_SPACING) return bestX;
+  for (let x = card.x - reach; x <= card.x + reach; x += LANE_SPACING / 2) {
+    const gain = getClearance(x) - getClearance(bestX);
+    const isNearer = Math.abs(x - preferredX) < Math.abs(bestX - preferredX);
+    if (gain > 0 || (gain === 0 && isNearer)) bestX = x;
+  }
+  return bestX;
+}

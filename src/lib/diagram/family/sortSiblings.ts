@@ -1,0 +1,125 @@
+import { collectReachable, groupBy } from './collections';
+import { countEdgeCrossings } from './countCrossings';
+import {
+  type Block,
+  compareBirthYears,
+  type Edge,
+  getChildBlocks,
+  type Layer,
+  saveOrder,
+  updatePositions,
+  type Vertex,
+} from './layeredGraph';
+
+/** In a larger component, both mirror images have about equally many siblings out of order. */
+const MAX_MIRRORED_BLOCK_COUNT = 100;
+
+/** Puts siblings in birth order, eldest on the left, wherever that adds no crossing. */
+export function sortSiblings(layers: Layer[]): Layer[] {
+  const blocks = layers.flat();
+  const siblingGroups = blocks.flatMap(getSiblingGroups);
+  const inversionCount = resolveInversions(layers, siblingGroups);
+  if (inversionCount === 0 || blocks.length > MAX_MIRRORED_BLOCK_COUNT) return layers;
+
+  // Parents-in-law pin a sibling to one side, and the mirror image has them on the other.
+  const restoreOrder = saveOrder(layers);
+  for (const block of blocks) block.members = [...block.members].reverse();
+  for (const layer of layers) updatePositions(layer.reverse());
+  return resolveInversions(layers, siblingGroups) < inversionCount ? layers : restoreOrder();
+}
+
+/** Returns the children with a known birth year of each family of `block`. */
+function getSiblingGroups(block: Block): Vertex[][] {
+  if (block.outgoing.length < 2) return [];
+  const edges = block.outgoing.filter(({ target }) => target.person?.birthYear !== undefined);
+  return [...groupBy(edges, (edge) => edge.family).values()].map((familyEdges) =>
+    familyEdges.map((edge) => edge.target),
+  );
+}
+
+/** Insertion sort with `exchangeSiblings`. Returns how many neighbouring pairs stay inverted. */
+function resolveInversions(layers: Layer[], siblingGroups: Vertex[][]): number {
+  let inversionCount = 0;
+  for (const siblings of siblingGroups) {
+    const sortByPosition = (): Vertex[] => siblings.sort((a, b) => a.position - b.position);
+    const isInvertedAt = (index: number): boolean =>
+      index > 0 && compareBirthYears(siblings[index - 1]?.person, siblings[index]?.person) > 0;
+
+    sortByPosition();
+    for (let end = 1; end < siblings.length; end++) {
+      for (let index = end; isInvertedAt(index); index--) {
+        const [younger, elder] = siblings.slice(index - 1);
+        if (!elder || !younger || !exchangeSiblings(layers, elder.block, younger.block)) break;
+        sortByPosition();
+      }
+    }
+    inversionCount += siblings.filter((_, index) => isInvertedAt(index)).length;
+  }
+  return inversionCount;
+}
+
+function exchangeSiblings(layers: Layer[], elder: Block, younger: Block): boolean {
+  if (elder === younger) return false;
+  const elderSubtree = collectReachable([elder], getChildBlocks);
+  const youngerSubtree = collectReachable([younger], getChildBlocks);
+  const toLeft = [...elderSubtree].filter((block) => !youngerSubtree.has(block));
+  const toRight = [...youngerSubtree].filter((block) => !elderSubtree.has(block));
+  const hasDescendants = toLeft.length + toRight.length > 2;
+  return (
+    tryExchange(layers, toLeft, toRight) ||
+    (hasDescendants && tryExchange(layers, [elder], [younger]))
+  );
+}
+
+/** The part of a layer that an exchange changes. */
+interface Slice {
+  layer: Layer;
+  startIndex: number;
+  startPosition: number | undefined;
+  before: Block[];
+  after: Block[];
+}
+
+/**
+ * Refills the slots of all the given blocks, first with `toLeft` and then with `toRight`. Reverts
+ * and returns false if that adds a crossing.
+ */
+function tryExchange(layers: Layer[], toLeft: Block[], toRight: Block[]): boolean {
+  const leftBlocks = new Set(toLeft);
+  const slices: Slice[] = [];
+  for (const [rank, moved] of groupBy([...toLeft, ...toRight], (block) => block.rank)) {
+    const layer = layers[rank] ?? [];
+    const indices = moved.map((block) => layer.indexOf(block));
+    const startIndex = Math.min(...indices);
+    const before = layer.slice(startIndex, Math.max(...indices) + 1);
+    const inOrder = before.filter((block) => moved.includes(block));
+    const queue = [
+      ...inOrder.filter((block) => leftBlocks.has(block)),
+      ...inOrder.filter((block) => !leftBlocks.has(block)),
+    ];
+    const after = before.map((block) => (moved.includes(block) && queue.shift()) || block);
+    if (after.every((block, index) => block === before[index])) continue;
+    const startPosition = before[0]?.members[0]?.position;
+    slices.push({ layer, startIndex, startPosition, before, after });
+  }
+
+  const edges = new Set<Edge>(
+    slices.flatMap(({ before }) =>
+      before.flatMap((block) => block.incoming.concat(block.outgoing)),
+    ),
+  );
+  const edgesByRank = [...groupBy([...edges], (edge) => edge.target.block.rank).values()];
+  const countAffectedCrossings = (): number =>
+    edgesByRank.reduce((sum, rankEdges) => sum + countEdgeCrossings(rankEdges), 0);
+
+  const crossingCount = countAffectedCrossings();
+  for (const slice of slices) writeSlice(slice, slice.after);
+  if (countAffectedCrossings() <= crossingCount) return true;
+  for (const slice of slices) writeSlice(slice, slice.before);
+  return false;
+}
+
+function writeSlice({ layer, startIndex, startPosition }: Slice, blocks: Block[]): void {
+  layer.splice(startIndex, blocks.length, ...blocks);
+  updatePositions(blocks, startPosition);
+}
