@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: '#B0361E',
   icon: './assets/icon.png',
   locales: {
     en: { ios: { CFBundleDisplayName: HOME_SCREEN_NAME.en, ...PERMISSION_TEXTS.en } },

@@ -13,6 +13,7 @@ export async function renderContactSheet(
   );
   const page = await browser.newPage({ deviceScaleFactor: 1.2 });
   await page.setContent(`
+    <!doctype html>
     <style>
       body { display: flex; gap: 12px; width: max-content; margin: 0; padding: 12px; background: #8a857c }
       figure { width: ${shotWidth}px; margin: 0 }
