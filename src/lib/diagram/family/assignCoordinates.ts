@@ -1,20 +1,20 @@
+import { type Budget, getRepeatCount } from './budget';
 import { groupBy } from './collections';
 import { BLOCK_GAP, SPOUSE_GAP } from './dimensions';
 import type { Block, Edge, Layer, Vertex } from './layeredGraph';
 
-/** Divided by the number of blocks, this gives the number of sweeps of each phase. */
-const SWEEP_BUDGET = 600;
-const MIN_SWEEP_COUNT = 2;
-const MAX_SWEEP_COUNT = 24;
+const SWEEP_BUDGET: Budget = { edgeCount: 700, minRepeatCount: 2, maxRepeatCount: 24 };
+/** A childless block yields to siblings who have to stay above their own children. */
+const LEAF_WEIGHT = 0.05;
 /** Weight with which a block stays where it is when nothing pulls it. */
 const INERTIA = 0.001;
 
 /** Pulls the parents of one family and the middle of their children towards the same x. */
 interface Spring {
   parents: Block;
-  /** Distance from `parents.x` to the midpoint of the parents. */
+  /** Distance from `parents.x` to where the descent line starts. */
   offset: number;
-  children: Block[];
+  children: Vertex[];
   leftmost: Vertex;
   rightmost: Vertex;
 }
@@ -46,8 +46,7 @@ export function assignCoordinates(layers: Layer[], nodeWidth: number): number {
   }));
   const bottomUp = [...rows].reverse();
   const blocks = layers.flat();
-  const affordableCount = Math.round(SWEEP_BUDGET / blocks.length);
-  const sweepCount = Math.min(Math.max(affordableCount, MIN_SWEEP_COUNT), MAX_SWEEP_COUNT);
+  const sweepCount = getRepeatCount(SWEEP_BUDGET, blocks);
 
   for (let sweep = 0; sweep < sweepCount; sweep++) {
     for (const row of sweep % 2 === 0 ? bottomUp : rows) {
@@ -97,12 +96,19 @@ function createSprings(block: Block, nodeWidth: number): Spring[] {
     const last = edges.reduce((best, edge) => (isLeftOf(best, edge) ? edge : best));
     return {
       parents: block,
-      offset: (first.source.offset + first.coSource.offset) / 2,
-      children: edges.map((edge) => edge.target.block),
+      offset: getDescentOffset(first),
+      children: edges.map((edge) => edge.target),
       leftmost: first.target,
       rightmost: last.target,
     };
   });
+}
+
+/** Children hang between neighbouring spouses, or else below the one with fewer marriages. */
+function getDescentOffset({ source, coSource }: Edge): number {
+  const areNeighbours = Math.abs(source.position - coSource.position) <= 1;
+  if (areNeighbours) return (source.offset + coSource.offset) / 2;
+  return (source.spouses.length < coSource.spouses.length ? source : coSource).offset;
 }
 
 /** Horizontal distance from the parents to the middle of their children. */
@@ -115,11 +121,11 @@ function getStretch({ parents, offset, leftmost, rightmost }: Spring): number {
  * isotonic regression by pooling adjacent violators.
  */
 function placeRow({ blocks, packedXs }: Row, upperSprings: Spring[], lowerSprings: Spring[]): void {
-  upperSprings.forEach((spring) => {
-    const stretch = getStretch(spring);
-    spring.children.forEach((child) => {
-      child.pull -= stretch;
-      child.pullWeight += 1;
+  upperSprings.forEach(({ parents, offset, children }) => {
+    children.forEach((child) => {
+      const weight = child.block.outgoing.length === 0 ? LEAF_WEIGHT : 1;
+      child.block.pull += weight * (parents.x + offset - getVertexX(child));
+      child.block.pullWeight += weight;
     });
   });
   lowerSprings.forEach((spring) => {

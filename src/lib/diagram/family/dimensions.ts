@@ -10,7 +10,7 @@ export const BLOCK_GAP = 24;
 export const COMPONENT_GAP = 64;
 
 /** Minimum horizontal distance between two vertical lines. */
-export const LANE_SPACING = 8;
+export const LANE_SPACING = 10;
 /** Vertical distance between two horizontal bars of one channel. */
 export const TRACK_SPACING = 12;
 /** Vertical distance between a row and the nearest horizontal bar. */

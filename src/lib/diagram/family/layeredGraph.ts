@@ -10,6 +10,9 @@ export interface Vertex {
   spouses: Vertex[];
   /** Index among all vertices of the layer. */
   position: number;
+  /** Weighted sum of the positions of the neighbours, while `sweepBarycentres` adds them up. */
+  pull: number;
+  pullWeight: number;
   /** Input of `arrangeSpouses`. */
   sortKey: number;
   /** Horizontal distance from `block.x` to the centre. */
@@ -26,7 +29,7 @@ export interface Block {
   barycentre: number;
   /** The left side. */
   x: number;
-  /** Weighted sum of the distances by which `assignCoordinates` wants to move the block. */
+  /** Weighted sum of the distances by which the springs of `assignCoordinates` pull the block. */
   pull: number;
   pullWeight: number;
 }
@@ -38,11 +41,14 @@ export interface Edge {
   /** The other parent, in the block of `source`; equals `source` if there is none. */
   coSource: Vertex;
   target: Vertex;
-  /** Number of children that the edge leads to. */
+  /** Sum of the weights of the children that the edge leads to. */
   weight: number;
 }
 
 export type Layer = Block[];
+
+/** An adopted child stays nearer to the biological parents than to the adoptive ones. */
+const ADOPTION_WEIGHT = 0.5;
 
 function createBlock(rank: number): Block {
   return {
@@ -58,7 +64,17 @@ function createBlock(rank: number): Block {
 }
 
 function addVertex(block: Block, person?: Person, family?: Family): Vertex {
-  const vertex: Vertex = { person, family, block, spouses: [], position: 0, sortKey: 0, offset: 0 };
+  const vertex: Vertex = {
+    person,
+    family,
+    block,
+    spouses: [],
+    position: 0,
+    pull: 0,
+    pullWeight: 0,
+    sortKey: 0,
+    offset: 0,
+  };
   block.members.push(vertex);
   return vertex;
 }
@@ -94,7 +110,13 @@ export function createBlocks({ families }: FamilyGraph, spouseGroups: Person[][]
     for (const [source, coSource] of parentsByBlock.values()) {
       if (!source) continue;
       for (const target of children) {
-        addEdge({ family, source, coSource: coSource ?? source, target, weight: 1 });
+        addEdge({
+          family,
+          source,
+          coSource: coSource ?? source,
+          target,
+          weight: family.isAdoptive ? ADOPTION_WEIGHT : 1,
+        });
       }
     }
   }
@@ -158,6 +180,10 @@ export function insertDummyVertices(blocks: Block[]): Block[] {
 
 export function getSourcePosition(edge: Edge): number {
   return (edge.source.position + edge.coSource.position) / 2;
+}
+
+export function getTargetPosition(edge: Edge): number {
+  return edge.target.position;
 }
 
 /** Renumbers `position` after the blocks of `layer`, or their members, were reordered. */

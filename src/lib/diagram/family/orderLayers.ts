@@ -1,4 +1,5 @@
 import { arrangeSpouses } from './arrangeSpouses';
+import { type Budget, getRepeatCount } from './budget';
 import { countCrossings } from './countCrossings';
 import {
   type Block,
@@ -8,16 +9,16 @@ import {
   saveOrder,
   updatePositions,
 } from './layeredGraph';
+import { mirrorIfBetter } from './mirrorBlocks';
 import { detachPendantTrees, insertPendantTrees } from './pendantTrees';
 import { siftLayer } from './siftLayer';
 import { sweepBarycentres } from './sweepBarycentres';
 
-/** Divided by the number of core blocks, this gives the number of trials. */
-const TRIAL_BUDGET = 800;
-const MIN_TRIAL_COUNT = 3;
-const MAX_TRIAL_COUNT = 16;
-/** Number of trials, those with the best cores, that are compared with their pendant trees. */
-const FINALIST_COUNT = 3;
+const TRIAL_BUDGET: Budget = { edgeCount: 1050, minRepeatCount: 3, maxRepeatCount: 24 };
+/** For the trials with the best cores, which are compared again with their pendant trees. */
+const FINALIST_BUDGET: Budget = { edgeCount: 800, minRepeatCount: 2, maxRepeatCount: 24 };
+/** The first trials visit children in birth order; a small core has budget for other orders. */
+const BIRTH_ORDER_TRIAL_COUNT = 12;
 const SWEEP_COUNT = 2;
 
 interface Trial {
@@ -33,8 +34,11 @@ export function orderLayers(blocks: Block[]): Layer[] {
   blocks.forEach(arrangeSpousesByEldestChild);
   const { core, pendantEdges, restoreEdges } = detachPendantTrees(blocks);
   const coreTrials: Trial[] = [];
-  for (const start of selectStarts(core)) {
-    const trial = createTrial(orderCore(start));
+  const trialCount = getRepeatCount(TRIAL_BUDGET, core);
+  for (let index = 0; index < trialCount; index++) {
+    const start = core[Math.floor((index * core.length) / trialCount)];
+    if (!start) break;
+    const trial = createTrial(orderCore(start, index < BIRTH_ORDER_TRIAL_COUNT ? 0 : index));
     coreTrials.push(trial);
     if (trial.crossingCount === 0) break;
   }
@@ -42,11 +46,11 @@ export function orderLayers(blocks: Block[]): Layer[] {
 
   const best = coreTrials
     .sort((first, second) => first.crossingCount - second.crossingCount)
-    .slice(0, FINALIST_COUNT)
+    .slice(0, getRepeatCount(FINALIST_BUDGET, blocks))
     .map(({ restoreOrder }) => createTrial(insertPendantTrees(restoreOrder(), pendantEdges)))
     .reduce((first, second) => (second.crossingCount < first.crossingCount ? second : first));
   const layers = best.restoreOrder();
-  if (best.crossingCount > 0) [...layers].reverse().forEach(siftLayer);
+  if (best.crossingCount > 0) siftUpwards(layers);
   return layers;
 }
 
@@ -63,26 +67,26 @@ function arrangeSpousesByEldestChild(block: Block): void {
   arrangeSpouses(block);
 }
 
-/** Returns evenly spaced blocks of `core`, one per trial. */
-function selectStarts(core: Block[]): Block[] {
-  const affordableCount = Math.round(TRIAL_BUDGET / core.length);
-  const trialCount = Math.min(Math.max(affordableCount, MIN_TRIAL_COUNT), MAX_TRIAL_COUNT);
-  const stride = Math.ceil(core.length / trialCount);
-  return core.filter((_, index) => index % stride === 0);
-}
-
-function orderCore(start: Block): Layer[] {
-  const layers = orderDepthFirst(start);
+function orderCore(start: Block, rotation: number): Layer[] {
+  const layers = orderDepthFirst(start, rotation);
   for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
     sweepBarycentres(layers, 'up');
     sweepBarycentres(layers, 'down');
   }
-  [...layers].reverse().forEach(siftLayer);
+  siftUpwards(layers);
   layers.forEach(siftLayer);
   return layers;
 }
 
-function orderDepthFirst(start: Block): Layer[] {
+function siftUpwards(layers: Layer[]): void {
+  for (const layer of [...layers].reverse()) {
+    siftLayer(layer);
+    layer.forEach(mirrorIfBetter);
+  }
+}
+
+/** `rotation` varies the order in which the neighbours of a block are visited. */
+function orderDepthFirst(start: Block, rotation: number): Layer[] {
   const layers: Layer[] = [];
   const visited = new Set<Block>();
   const stack = [start];
@@ -90,7 +94,9 @@ function orderDepthFirst(start: Block): Layer[] {
     if (visited.has(block)) continue;
     visited.add(block);
     (layers[block.rank] ??= []).push(block);
-    stack.push(...getParentBlocks(block).reverse(), ...getChildBlocks(block).reverse());
+    const neighbours = getChildBlocks(block).concat(getParentBlocks(block)).reverse();
+    const splitIndex = rotation % neighbours.length;
+    stack.push(...neighbours.slice(splitIndex), ...neighbours.slice(0, splitIndex));
   }
   for (const layer of layers) updatePositions(layer);
   return layers;

@@ -1,9 +1,8 @@
 import { collectReachable, groupBy } from './collections';
-import { countEdgeCrossings } from './countCrossings';
+import { tryExchange } from './exchangeBlocks';
 import {
   type Block,
   compareBirthYears,
-  type Edge,
   getChildBlocks,
   type Layer,
   saveOrder,
@@ -60,66 +59,12 @@ function resolveInversions(layers: Layer[], siblingGroups: Vertex[][]): number {
 
 function exchangeSiblings(layers: Layer[], elder: Block, younger: Block): boolean {
   if (elder === younger) return false;
+  const exchangeAlone = (): boolean => tryExchange(layers, [elder], [younger]);
+  if (elder.outgoing.length === 0 || younger.outgoing.length === 0) return exchangeAlone();
+
   const elderSubtree = collectReachable([elder], getChildBlocks);
   const youngerSubtree = collectReachable([younger], getChildBlocks);
   const toLeft = [...elderSubtree].filter((block) => !youngerSubtree.has(block));
   const toRight = [...youngerSubtree].filter((block) => !elderSubtree.has(block));
-  const hasDescendants = toLeft.length + toRight.length > 2;
-  return (
-    tryExchange(layers, toLeft, toRight) ||
-    (hasDescendants && tryExchange(layers, [elder], [younger]))
-  );
-}
-
-/** The part of a layer that an exchange changes. */
-interface Slice {
-  layer: Layer;
-  startIndex: number;
-  startPosition: number | undefined;
-  before: Block[];
-  after: Block[];
-}
-
-/**
- * Refills the slots of all the given blocks, first with `toLeft` and then with `toRight`. Reverts
- * and returns false if that adds a crossing.
- */
-function tryExchange(layers: Layer[], toLeft: Block[], toRight: Block[]): boolean {
-  const leftBlocks = new Set(toLeft);
-  const slices: Slice[] = [];
-  for (const [rank, moved] of groupBy([...toLeft, ...toRight], (block) => block.rank)) {
-    const layer = layers[rank] ?? [];
-    const indices = moved.map((block) => layer.indexOf(block));
-    const startIndex = Math.min(...indices);
-    const before = layer.slice(startIndex, Math.max(...indices) + 1);
-    const inOrder = before.filter((block) => moved.includes(block));
-    const queue = [
-      ...inOrder.filter((block) => leftBlocks.has(block)),
-      ...inOrder.filter((block) => !leftBlocks.has(block)),
-    ];
-    const after = before.map((block) => (moved.includes(block) && queue.shift()) || block);
-    if (after.every((block, index) => block === before[index])) continue;
-    const startPosition = before[0]?.members[0]?.position;
-    slices.push({ layer, startIndex, startPosition, before, after });
-  }
-
-  const edges = new Set<Edge>(
-    slices.flatMap(({ before }) =>
-      before.flatMap((block) => block.incoming.concat(block.outgoing)),
-    ),
-  );
-  const edgesByRank = [...groupBy([...edges], (edge) => edge.target.block.rank).values()];
-  const countAffectedCrossings = (): number =>
-    edgesByRank.reduce((sum, rankEdges) => sum + countEdgeCrossings(rankEdges), 0);
-
-  const crossingCount = countAffectedCrossings();
-  for (const slice of slices) writeSlice(slice, slice.after);
-  if (countAffectedCrossings() <= crossingCount) return true;
-  for (const slice of slices) writeSlice(slice, slice.before);
-  return false;
-}
-
-function writeSlice({ layer, startIndex, startPosition }: Slice, blocks: Block[]): void {
-  layer.splice(startIndex, blocks.length, ...blocks);
-  updatePositions(blocks, startPosition);
+  return tryExchange(layers, toLeft, toRight) || exchangeAlone();
 }

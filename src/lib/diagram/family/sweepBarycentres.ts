@@ -1,9 +1,9 @@
 import { arrangeSpouses } from './arrangeSpouses';
-import { appendToGroup } from './collections';
 import {
   type Block,
   type Edge,
   getSourcePosition,
+  getTargetPosition,
   type Layer,
   updatePositions,
   type Vertex,
@@ -13,12 +13,13 @@ type Direction = 'down' | 'up';
 
 /** Sorts each layer by the mean position of the neighbours in the layer visited before it. */
 export function sweepBarycentres(layers: Layer[], direction: Direction): void {
+  const getPosition = direction === 'down' ? getSourcePosition : getTargetPosition;
   for (const layer of direction === 'down' ? layers : [...layers].reverse()) {
     // A block without neighbours stays beside its predecessor.
     let barycentre = -1;
     layer.forEach((block) => {
       const edges = direction === 'down' ? block.incoming : block.outgoing;
-      if (edges.length > 0) barycentre = getBarycentre(edges, direction);
+      if (edges.length > 0) barycentre = getBarycentre(edges, getPosition);
       block.barycentre = barycentre;
       if (edges.length > 1 && block.members.length > 1) sortMembers(block, edges, direction);
     });
@@ -27,32 +28,39 @@ export function sweepBarycentres(layers: Layer[], direction: Direction): void {
   }
 }
 
-function getNeighbourPosition(edge: Edge, direction: Direction): number {
-  return direction === 'down' ? getSourcePosition(edge) : edge.target.position;
-}
-
-function getBarycentre(edges: Edge[], direction: Direction): number {
+function getBarycentre(edges: Edge[], getPosition: (edge: Edge) => number): number {
   let sum = 0;
   let weight = 0;
   edges.forEach((edge) => {
-    sum += edge.weight * getNeighbourPosition(edge, direction);
+    sum += edge.weight * getPosition(edge);
     weight += edge.weight;
   });
   return sum / weight;
 }
 
+/** Sorts the members of `block` by their own barycentres, as far as the marriages allow. */
 function sortMembers(block: Block, edges: Edge[], direction: Direction): void {
-  const edgesByMember = new Map<Vertex, Edge[]>();
   edges.forEach((edge) => {
-    appendToGroup(edgesByMember, direction === 'down' ? edge.target : edge.source, edge);
-    if (direction === 'up') appendToGroup(edgesByMember, edge.coSource, edge);
+    if (direction === 'down') {
+      addPull(edge.target, getSourcePosition(edge), edge.weight);
+    } else {
+      addPull(edge.source, edge.target.position, edge.weight);
+      addPull(edge.coSource, edge.target.position, edge.weight);
+    }
   });
 
   let barycentre = -1;
+  let isSorted = true;
   block.members.forEach((member) => {
-    const memberEdges = edgesByMember.get(member);
-    if (memberEdges) barycentre = getBarycentre(memberEdges, direction);
-    member.sortKey = barycentre;
+    member.sortKey = member.pullWeight > 0 ? member.pull / member.pullWeight : barycentre;
+    member.pull = member.pullWeight = 0;
+    isSorted &&= member.sortKey >= barycentre;
+    barycentre = member.sortKey;
   });
-  arrangeSpouses(block);
+  if (!isSorted) arrangeSpouses(block);
+}
+
+function addPull(member: Vertex, position: number, weight: number): void {
+  member.pull += weight * position;
+  member.pullWeight += weight;
 }

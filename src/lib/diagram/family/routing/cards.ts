@@ -17,6 +17,7 @@ export interface Interval {
 
 /** Distance that a port keeps from the rounded corner of its card. */
 const PORT_INSET = 8;
+const PORT_STEP = 2;
 
 export function areNeighbours(first: Card, second: Card): boolean {
   return (
@@ -52,21 +53,27 @@ export function findFreeX(preferredX: number, obstacles: Interval[]): number {
   return preferredX - left < right - preferredX ? left : right;
 }
 
-/** Returns the x on `card`, near `preferredX`, that keeps clear of the lines at `occupiedXs`. */
+/** Returns those of `occupiedXs` that can be too close to a port of `card`. */
+export function getNearbyXs(card: Card, nodeWidth: number, occupiedXs: number[]): number[] {
+  const min = card.x - nodeWidth / 2 - LANE_SPACING;
+  const max = card.x + nodeWidth / 2 + LANE_SPACING;
+  return occupiedXs.filter((x) => min < x && x < max);
+}
+
+/** Returns the x on `card`, near `preferredX`, that keeps clear of the lines at `nearbyXs`. */
 export function findPortX(
   card: Card,
   nodeWidth: number,
   preferredX: number,
-  occupiedXs: number[],
+  nearbyXs: number[],
 ): number {
   const reach = nodeWidth / 2 - PORT_INSET;
-  const nearbyXs = occupiedXs.filter((x) => x > card.x - nodeWidth && x < card.x + nodeWidth);
   const getClearance = (candidate: number): number =>
     nearbyXs.reduce((clearance, x) => Math.min(clearance, Math.abs(x - candidate)), LANE_SPACING);
 
   let bestX = Math.min(Math.max(preferredX, card.x - reach), card.x + reach);
   if (getClearance(bestX) === LANE_SPACING) return bestX;
-  for (let x = card.x - reach; x <= card.x + reach; x += LANE_SPACING / 2) {
+  for (let x = card.x - reach; x <= card.x + reach; x += PORT_STEP) {
     const gain = getClearance(x) - getClearance(bestX);
     const isNearer = Math.abs(x - preferredX) < Math.abs(bestX - preferredX);
     if (gain > 0 || (gain === 0 && isNearer)) bestX = x;

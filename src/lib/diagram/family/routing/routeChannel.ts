@@ -1,12 +1,20 @@
+import { appendToGroup } from '../collections';
 import { LANE_SPACING } from '../dimensions';
 import type { Waypoint } from '../types';
-import { type Card, findFreeX, findPortX, getLineObstacle, getObstacles } from './cards';
+import {
+  type Card,
+  findFreeX,
+  findPortX,
+  getLineObstacle,
+  getNearbyXs,
+  getObstacles,
+} from './cards';
 import type { Bar, Net, Pin } from './nets';
 
 /** A line this close to the centre of a child's card enters it without a bend. */
 const SNAP_DISTANCE = 12;
-/** Distance from the centre of a card at which an adoption label clears the centre line. */
-const ADOPTION_PORT_OFFSET = 16;
+/** Distance between the lines of two families into one child; a label on one clears the other. */
+const PARENT_PORT_SPACING = 24;
 
 /** A net that passes a row between its cards. */
 export interface Passage {
@@ -41,14 +49,17 @@ function connectUpperRow(channel: Channel, occupiedXs: number[]): Bar[] {
   /** Where each routed marriage turns up to the spouse; the couple's children hang there. */
   const junctions: { source: Card; spouse: Card; pin: Pin; inwards: number }[] = [];
 
-  function addBottomPort(card: Card): Pin {
-    const x = findPortX(card, nodeWidth, card.x, occupiedXs);
+  function addBottomPort(card: Card, towardsX: number): Pin {
+    const nearbyXs = getNearbyXs(card, nodeWidth, occupiedXs);
+    // A later line leaves on the side to which it runs, so that it does not cross the first.
+    const offset = nearbyXs.includes(card.x) ? Math.sign(towardsX - card.x) * LANE_SPACING : 0;
+    const x = findPortX(card, nodeWidth, card.x + offset, nearbyXs);
     occupiedXs.push(x);
     return { x, anchor: { rowIndex, side: 'bottom' } };
   }
 
-  function addOrigin({ sources: [first, second] }: Net): Pin {
-    if (!second) return addBottomPort(first);
+  function addOrigin({ sources: [first, second], targets }: Net): Pin {
+    if (!second) return addBottomPort(first, (targets[0] ?? first).x);
     const junction = junctions.find(({ source, spouse }) => source === first && spouse === second);
     const pin: Pin = junction?.pin ?? {
       x: (first.x + second.x) / 2,
@@ -67,7 +78,7 @@ function connectUpperRow(channel: Channel, occupiedXs: number[]): Bar[] {
     bars.push(bar);
     if (net.family) return;
     for (const spouse of net.targets.filter((card) => card.rowIndex === rowIndex)) {
-      const port = addBottomPort(spouse);
+      const port = addBottomPort(spouse, origin.x);
       bar.pins.push(port);
       const pin = { x: port.x, anchor: { bar } };
       junctions.push({ source: net.sources[0], spouse, pin, inwards: Math.sign(origin.x - pin.x) });
@@ -104,26 +115,24 @@ function passLowerRow(channel: Channel, bars: Bar[], occupiedXs: number[]): Pass
   return passages;
 }
 
-function connectChildren(
-  { rowIndex, nodeWidth }: Channel,
-  bars: Bar[],
-  occupiedXs: number[],
-): void {
-  const adoptionSides = new Map<Card, number>();
-  for (const { net, origin, pins } of bars) {
-    if (!net.family) continue;
-    const foreignXs = occupiedXs.filter((x) => x !== origin.x);
-    for (const child of net.targets) {
-      if (child.rowIndex !== rowIndex + 1) continue;
-      let preferredX = Math.abs(origin.x - child.x) <= SNAP_DISTANCE ? origin.x : child.x;
-      if (net.family.isAdoptive && child.person.parents.length > net.sources.length) {
-        const side = -(adoptionSides.get(child) ?? (origin.x < child.x ? 1 : -1));
-        adoptionSides.set(child, side);
-        preferredX = child.x + side * ADOPTION_PORT_OFFSET;
-      }
-      const x = findPortX(child, nodeWidth, preferredX, foreignXs);
-      occupiedXs.push(x);
-      pins.push({ x, anchor: { rowIndex: child.rowIndex, side: 'top' } });
+function connectChildren(channel: Channel, bars: Bar[], occupiedXs: number[]): void {
+  const { rowIndex, nodeWidth } = channel;
+  const barsByChild = new Map<Card, Bar[]>();
+  for (const bar of bars.filter(({ net }) => net.family).sort((a, b) => a.origin.x - b.origin.x)) {
+    for (const child of bar.net.targets) {
+      if (child.rowIndex === rowIndex + 1) appendToGroup(barsByChild, child, bar);
     }
+  }
+
+  for (const [child, childBars] of barsByChild) {
+    const nearbyXs = getNearbyXs(child, nodeWidth, occupiedXs);
+    childBars.forEach(({ origin, pins }, index) => {
+      const portX = child.x + (index - (childBars.length - 1) / 2) * PARENT_PORT_SPACING;
+      const isSnapped = childBars.length === 1 && Math.abs(origin.x - portX) <= SNAP_DISTANCE;
+      const foreignXs = nearbyXs.filter((x) => x !== origin.x);
+      const x = findPortX(child, nodeWidth, isSnapped ? origin.x : portX, foreignXs);
+      nearbyXs.push(x);
+      pins.push({ x, anchor: { rowIndex: child.rowIndex, side: 'top' } });
+    });
   }
 }
