@@ -1,8 +1,8 @@
 import { assignCoordinates, getVertexX } from './family/assignCoordinates';
 import { assignRanks } from './family/assignRanks';
 import { buildFamilyGraph } from './family/buildFamilyGraph';
+import { createBlocks, findComponents, insertDummyVertices } from './family/buildLayeredGraph';
 import { COMPONENT_GAP, VERTICAL_NODE_SIZE } from './family/dimensions';
-import { createBlocks, findComponents, insertDummyVertices } from './family/layeredGraph';
 import { mergeSpouses } from './family/mergeSpouses';
 import { turnSpousesOutwards } from './family/mirrorBlocks';
 import { orderLayers } from './family/orderLayers';
@@ -23,7 +23,7 @@ export function layoutFamilyTree({
   const graph = buildFamilyGraph(warlords, relations);
   const blocks = createBlocks(graph, mergeSpouses(graph));
 
-  const nodes: FamilyTreeNode[] = [];
+  const nodesById = new Map<string, FamilyTreeNode>();
   const waypoints: Waypoint[] = [];
   let left = 0;
   for (const component of findComponents(blocks, rootId)) {
@@ -35,10 +35,11 @@ export function layoutFamilyTree({
     for (const vertex of layers.flat().flatMap((block) => block.members)) {
       const x = left + getVertexX(vertex);
       const y = vertex.block.rank;
-      if (vertex.person) nodes.push({ warlordId: vertex.person.id, x, y });
+      if (vertex.person) nodesById.set(vertex.person.id, { warlordId: vertex.person.id, x, y });
       if (vertex.family) waypoints.push({ familyKey: vertex.family.key, x, y });
     }
     left += width + COMPONENT_GAP;
   }
+  const nodes = graph.people.flatMap(({ id }) => nodesById.get(id) ?? []);
   return spaceRows(graph, { nodes, waypoints }, nodeSize);
 }

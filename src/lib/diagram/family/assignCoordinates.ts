@@ -9,7 +9,7 @@ const LEAF_WEIGHT = 0.05;
 /** Weight with which a block stays where it is when nothing pulls it. */
 const INERTIA = 0.001;
 
-/** Pulls the parents of one family and the middle of their children towards the same x. */
+/** Pulls the children of one family towards the parents, and the parents to their middle. */
 interface Spring {
   parents: Block;
   /** Distance from `parents.x` to where the descent line starts. */

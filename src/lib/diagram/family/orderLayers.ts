@@ -20,6 +20,7 @@ const FINALIST_BUDGET: Budget = { edgeCount: 800, minRepeatCount: 2, maxRepeatCo
 /** The first trials visit children in birth order; a small core has budget for other orders. */
 const BIRTH_ORDER_TRIAL_COUNT = 12;
 const SWEEP_COUNT = 2;
+const SIFTED_TRIAL_SHARE = 2 / 3;
 
 interface Trial {
   crossingCount: number;
@@ -27,28 +28,29 @@ interface Trial {
 }
 
 /**
- * Orders the ranked component `blocks` for few crossings. Each trial orders the core from another
- * depth-first start. The best result, with its pendant trees inserted, is then sifted as a whole.
+ * Orders the ranked component `blocks` for few crossings, by multi-start local search: many orders
+ * of the core are swept, the better ones are sifted, the best few get their pendant trees, and the
+ * best of those is sifted as a whole.
  */
 export function orderLayers(blocks: Block[]): Layer[] {
   blocks.forEach(arrangeSpousesByEldestChild);
   const { core, pendantEdges, restoreEdges } = detachPendantTrees(blocks);
-  const coreTrials: Trial[] = [];
-  const trialCount = getRepeatCount(TRIAL_BUDGET, core);
-  for (let index = 0; index < trialCount; index++) {
-    const start = core[Math.floor((index * core.length) / trialCount)];
-    if (!start) break;
-    const trial = createTrial(orderCore(start, index < BIRTH_ORDER_TRIAL_COUNT ? 0 : index));
-    coreTrials.push(trial);
-    if (trial.crossingCount === 0) break;
-  }
+  const swept = runSweepTrials(core);
+  const sifted = improveBestTrials(
+    swept,
+    Math.ceil(swept.length * SIFTED_TRIAL_SHARE),
+    (layers) => {
+      siftUpwards(layers);
+      layers.forEach(siftLayer);
+      return layers;
+    },
+  );
   restoreEdges();
 
-  const best = coreTrials
-    .sort((first, second) => first.crossingCount - second.crossingCount)
-    .slice(0, getRepeatCount(FINALIST_BUDGET, blocks))
-    .map(({ restoreOrder }) => createTrial(insertPendantTrees(restoreOrder(), pendantEdges)))
-    .reduce((first, second) => (second.crossingCount < first.crossingCount ? second : first));
+  const [best] = improveBestTrials(sifted, getRepeatCount(FINALIST_BUDGET, blocks), (layers) =>
+    insertPendantTrees(layers, pendantEdges),
+  );
+  if (!best) return [];
   const layers = best.restoreOrder();
   if (best.crossingCount > 0) siftUpwards(layers);
   return layers;
@@ -56,6 +58,22 @@ export function orderLayers(blocks: Block[]): Layer[] {
 
 function createTrial(layers: Layer[]): Trial {
   return { crossingCount: countCrossings(layers), restoreOrder: saveOrder(layers) };
+}
+
+function compareTrials(first: Trial, second: Trial): number {
+  return first.crossingCount - second.crossingCount;
+}
+
+/** Applies `improve` to the first `count` of the sorted `trials`, and sorts the results. */
+function improveBestTrials(
+  trials: Trial[],
+  count: number,
+  improve: (layers: Layer[]) => Layer[],
+): Trial[] {
+  return trials
+    .slice(0, count)
+    .map(({ restoreOrder }) => createTrial(improve(restoreOrder())))
+    .sort(compareTrials);
 }
 
 function arrangeSpousesByEldestChild(block: Block): void {
@@ -67,15 +85,23 @@ function arrangeSpousesByEldestChild(block: Block): void {
   arrangeSpouses(block);
 }
 
-function orderCore(start: Block, rotation: number): Layer[] {
-  const layers = orderDepthFirst(start, rotation);
-  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
-    sweepBarycentres(layers, 'up');
-    sweepBarycentres(layers, 'down');
+/** Sweeps depth-first orders from evenly spaced starts, and returns them with the best first. */
+function runSweepTrials(core: Block[]): Trial[] {
+  const trialCount = getRepeatCount(TRIAL_BUDGET, core);
+  const trials: Trial[] = [];
+  for (let index = 0; index < trialCount; index++) {
+    const start = core[Math.floor((index * core.length) / trialCount)];
+    if (!start) break;
+    const layers = orderDepthFirst(start, index < BIRTH_ORDER_TRIAL_COUNT ? 0 : index);
+    for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
+      sweepBarycentres(layers, 'up');
+      sweepBarycentres(layers, 'down');
+    }
+    const trial = createTrial(layers);
+    if (trial.crossingCount === 0) return [trial];
+    trials.push(trial);
   }
-  siftUpwards(layers);
-  layers.forEach(siftLayer);
-  return layers;
+  return trials.sort(compareTrials);
 }
 
 function siftUpwards(layers: Layer[]): void {

@@ -38,6 +38,7 @@ export interface Waypoint extends Point {
 }
 
 export interface FamilyTreeLayout {
+  /** In the order of the input, from which `routeFamilyEdges` rebuilds the same graph. */
   nodes: FamilyTreeNode[];
   waypoints: Waypoint[];
   /** Encloses all cards and routed lines; its top left corner is (0, 0). */
