@@ -1,0 +1,130 @@
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+
+import type { JournalEntryType } from '@/lib/domain/records/journalEntry';
+import { RECORD_KINDS, type RecordKind } from '@/lib/domain/records/recordKind';
+import type { SummaryByKind } from '@/lib/domain/records/recordSummary';
+import { parseSearchQuery } from '@/lib/domain/search';
+
+import type { Database } from '../driver';
+import { castleVisitCount } from '../repositories/castles';
+import { readSummaries, UNDATED_KEY } from '../repositories/records';
+import type { Tables } from '../tables';
+import type { ListSource } from './listSource';
+
+export const CASTLE_FILTERS = ['visited', 'notVisited', 'wishList'] as const;
+
+export type CastleFilter = (typeof CASTLE_FILTERS)[number];
+
+/**
+ * Each order has its own section keys:
+ * - `reading`: the index label (あ, か, A, #)
+ * - `date`: the decade (1530), or UNDATED_SECTION_KEY
+ * - `newest`: the month of the visit date (202611)
+ * - `kind`: the record kind; within it, name matches come first
+ */
+export type RecordOrder = 'reading' | 'date' | 'newest' | 'kind';
+
+export interface RecordListQuery<Kind extends RecordKind> {
+  /** All kinds if omitted. */
+  kind?: Kind;
+  order: RecordOrder;
+  searchText?: string;
+  /** Whether `searchText` also matches summaries, memos, impressions and journal text. */
+  isFullText?: boolean;
+  tagId?: string | null;
+  journalType?: JournalEntryType | null;
+  castleFilter?: CastleFilter | null;
+  /** Keeps the journal entries that link to this record. */
+  linkedRecordId?: string;
+}
+
+export const UNDATED_SECTION_KEY = String(Math.floor(UNDATED_KEY / 100_000) * 10);
+
+const kindRank = sql`case kind ${sql.join(
+  RECORD_KINDS.map((kind, index) => sql`when ${sql.lit(kind)} then ${sql.lit(index)}`),
+  sql` `,
+)} end`;
+
+const SECTIONS: Record<RecordOrder, { key: RawBuilder<unknown>; order: RawBuilder<unknown> }> = {
+  reading: { key: sql`indexLabel`, order: sql`min(sortKey)` },
+  date: { key: sql`dateKey / 100000 * 10`, order: sql`min(dateKey)` },
+  newest: { key: sql`dateKey / 100`, order: sql`min(dateKey) desc` },
+  kind: { key: sql`kind`, order: kindRank },
+};
+
+const isCastleVisited = sql`(isMarkedVisited or ${castleVisitCount} > 0)`;
+
+const CASTLE_CONDITIONS: Record<CastleFilter, RawBuilder<unknown>> = {
+  visited: isCastleVisited,
+  notVisited: sql`not ${isCastleVisited}`,
+  wishList: sql`isOnWishList`,
+};
+
+function matchTerms(terms: string[], isFullText: boolean): RawBuilder<SqlBool> {
+  const conditions = terms.map((term) =>
+    isFullText
+      ? sql`(instr(searchKey, ${term}) or instr(textKey, ${term}))`
+      : sql`instr(searchKey, ${term})`,
+  );
+  return sql<SqlBool>`(${sql.join([sql`1`, ...conditions], sql` and `)})`;
+}
+
+function getRowOrder(order: RecordOrder, terms: string[]): RawBuilder<unknown> {
+  switch (order) {
+    case 'reading':
+      return sql`sortKey, id`;
+    case 'date':
+      return sql`dateKey, sortKey, id`;
+    case 'newest':
+      return sql`dateKey desc, createdAt desc, id`;
+    case 'kind':
+      return sql`${kindRank}, not ${matchTerms(terms, false)}, sortKey, id`;
+  }
+}
+
+function selectRecords(
+  database: Database,
+  query: RecordListQuery<RecordKind>,
+  terms: string[],
+): SelectQueryBuilder<Tables, 'records', object> {
+  const { kind, tagId, journalType, castleFilter, linkedRecordId, isFullText = false } = query;
+  const conditions = [
+    kind && sql`kind = ${kind}`,
+    matchTerms(terms, isFullText),
+    tagId && sql`id in (select recordId from recordTags where tagId = ${tagId})`,
+    journalType && sql`id in (select id from journalEntries where type = ${journalType})`,
+    castleFilter && sql`id in (select id from castles where ${CASTLE_CONDITIONS[castleFilter]})`,
+    linkedRecordId &&
+      sql`id in (select entryId from journalLinks where recordId = ${linkedRecordId})`,
+  ];
+  return database
+    .selectFrom('records')
+    .where(sql<SqlBool>`${sql.join(conditions.filter(Boolean), sql` and `)}`);
+}
+
+export function createRecordListSource<Kind extends RecordKind = RecordKind>(
+  query: RecordListQuery<Kind>,
+): ListSource<SummaryByKind[Kind]> {
+  const terms = parseSearchQuery(query.searchText ?? '');
+  const section = SECTIONS[query.order];
+  return {
+    key: ['records', query],
+    readSections: (database) =>
+      selectRecords(database, query, terms)
+        .select(sql<string>`cast(${section.key} as text)`.as('key'))
+        .select(sql<number>`count(*)`.as('rowCount'))
+        .groupBy(section.key)
+        .orderBy(section.order)
+        .execute(),
+    readRows: async (database, { offset, limit }) => {
+      const links = await selectRecords(database, query, terms)
+        .select(['id', 'kind'])
+        .orderBy(getRowOrder(query.order, terms))
+        .limit(limit)
+        .offset(offset)
+        .$castTo<{ id: string; kind: Kind }>()
+        .execute();
+      return readSummaries(database, links);
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { filterNotebook, getRecordAndTagIds, type Notebook } from './notebook';
+import { recordDefinitions, type InputByKind } from './records/recordDefinitions';
+import type { RecordKind } from './records/recordKind';
+
+/** The unsaved state of an editor. */
+export interface EditorContent<Kind extends RecordKind = RecordKind> {
+  values: InputByKind[Kind];
+  /** Records, tags and relations that are created in the transaction that saves the form. */
+  additions: Notebook;
+  /** Names of the fields that carry the "fetched – check" mark. */
+  fetchedFields: string[];
+}
+
+export interface Draft<Kind extends RecordKind = RecordKind> {
+  kind: Kind;
+  /** The edited record, or null for a new one. */
+  recordId: string | null;
+  /** The record's `updatedAt` when the edit began, or null for a new record. */
+  baseUpdatedAt: string | null;
+  content: EditorContent<Kind>;
+}
+
+/** There is one draft for each record, and one for a new record of each kind. */
+export function getDraftKey({ kind, recordId }: Pick<Draft, 'kind' | 'recordId'>): string {
+  return recordId ?? `new:${kind}`;
+}
+
+function getReferencedIds<Kind extends RecordKind>(
+  kind: Kind,
+  { values, additions }: Omit<EditorContent<Kind>, 'fetchedFields'>,
+): string[] {
+  return [
+    ...recordDefinitions[kind].getLinkedIds(values),
+    ...values.tagIds,
+    ...additions.relations.flatMap(({ fromId, toId }) => [fromId, toId]),
+  ];
+}
+
+/** Drops the additions that were picked and then removed from the form again. */
+export function getReferencedAdditions<Kind extends RecordKind>(
+  kind: Kind,
+  content: Omit<EditorContent<Kind>, 'fetchedFields'>,
+): Notebook {
+  return filterNotebook(content.additions, new Set(getReferencedIds(kind, content)));
+}
+
+/** Returns the ids of the records and tags that `content` expects to find in the database. */
+export function getRequiredIds<Kind extends RecordKind>(
+  kind: Kind,
+  content: EditorContent<Kind>,
+): string[] {
+  const ownIds = new Set([content.values.id, ...getRecordAndTagIds(content.additions)]);
+  return getReferencedIds(kind, content).filter((id) => !ownIds.has(id));
+}
+
+export function removeReferences<Kind extends RecordKind>(
+  kind: Kind,
+  { values, additions, fetchedFields }: EditorContent<Kind>,
+  removedIds: ReadonlySet<string>,
+): EditorContent<Kind> {
+  const tagIds = values.tagIds.filter((id) => !removedIds.has(id));
+  const relations = additions.relations.filter(
+    ({ fromId, toId }) => !removedIds.has(fromId) && !removedIds.has(toId),
+  );
+  return {
+    values: { ...recordDefinitions[kind].removeLinks(values, removedIds), tagIds },
+    additions: { ...additions, relations },
+    fetchedFields,
+  };
+}

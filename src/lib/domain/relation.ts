@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import {
+  checkPeriodOrder,
+  identityShape,
+  periodShape,
+  shortTextSchema,
+  type Period,
+} from './fieldSchemas';
+
+export const RELATION_KINDS = [
+  'lordVassal',
+  'alliance',
+  'hostility',
+  'parentChild',
+  'spouse',
+  'other',
+] as const;
+
+export const RELATION_SUBTYPES = ['biological', 'adoptive', 'principalWife', 'concubine'] as const;
+
+const LABEL_SEPARATOR = ' / ';
+
+/** `fromId` is the lord of a lordVassal relation, and the parent of a parentChild relation. */
+export const relationSchema = z.object({
+  ...identityShape,
+  fromId: z.string(),
+  toId: z.string(),
+  kind: z.enum(RELATION_KINDS),
+  subtype: z.enum(RELATION_SUBTYPES).nullable(),
+  label: shortTextSchema,
+  periods: z.array(z.object(periodShape).superRefine(checkPeriodOrder)),
+});
+
+export type Relation = z.output<typeof relationSchema>;
+export type RelationInput = z.input<typeof relationSchema>;
+export type RelationKind = Relation['kind'];
+
+export class RelationError extends Error {
+  constructor(
+    readonly code: 'selfRelation' | 'ancestryCycle',
+    { fromId, toId }: Pick<Relation, 'fromId' | 'toId'>,
+  ) {
+    super(`Relation refused (${code}): fromId=${fromId}, toId=${toId}`);
+  }
+}
+
+export function isDirectedKind(kind: RelationKind): boolean {
+  return kind === 'lordVassal' || kind === 'parentChild';
+}
+
+/** Sorts periods, drops undated ones and joins those that overlap. A null bound is open. */
+export function joinPeriods(periods: Period[]): Period[] {
+  const sortedPeriods = periods
+    .filter(({ fromYear, toYear }) => fromYear !== null || toYear !== null)
+    .sort((first, second) => (first.fromYear ?? 0) - (second.fromYear ?? 0));
+
+  const joinedPeriods: Period[] = [];
+  for (const { fromYear, toYear } of sortedPeriods) {
+    const previous = joinedPeriods.at(-1);
+    if (!previous || (fromYear ?? 0) > (previous.toYear ?? Infinity)) {
+      joinedPeriods.push({ fromYear, toYear });
+    } else if (previous.toYear !== null) {
+      previous.toYear = toYear === null ? null : Math.max(previous.toYear, toYear);
+    }
+  }
+  return joinedPeriods.filter(({ fromYear, toYear }) => fromYear !== null || toYear !== null);
+}
+
+/** Returns the stored form, in which duplicates have equal `kind`, `fromId` and `toId`. */
+export function normalizeRelation(relation: Relation): Relation {
+  const { kind, fromId, toId } = relation;
+  const pair = isDirectedKind(kind) || fromId < toId ? {} : { fromId: toId, toId: fromId };
+  return { ...relation, ...pair, periods: joinPeriods(relation.periods) };
+}
+
+/** Adds the periods and the label of `duplicate` to `relation`, which keeps its identity. */
+export function mergeRelations(relation: Relation, duplicate: Relation): Relation {
+  const labels = [relation.label, duplicate.label].flatMap((label) => label.split(LABEL_SEPARATOR));
+  return {
+    ...relation,
+    subtype: relation.subtype ?? duplicate.subtype,
+    label: [...new Set(labels.filter(Boolean))].join(LABEL_SEPARATOR),
+    periods: joinPeriods([...relation.periods, ...duplicate.periods]),
+  };
+}
+
+/** Reports whether `parentId` is `childId` or one of its descendants. */
+export function closesAncestryCycle(
+  childIdsByParentId: ReadonlyMap<string, string[]>,
+  parentId: string,
+  childId: string,
+): boolean {
+  const descendantIds = new Set([childId]);
+  // A Set's iterator also visits the ids that are added during the iteration.
+  for (const id of descendantIds) {
+    childIdsByParentId.get(id)?.forEach((descendantId) => descendantIds.add(descendantId));
+  }
+  return descendantIds.has(parentId);
+}

@@ -1,0 +1,8 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqlConnection {
+  execAsync(source: string): Promise<void>;
+  getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
+  closeAsync(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { SqlConnection } from './SqlConnection';
+
+export interface StorageServices {
+  openConnection(fileName: string): Promise<SqlConnection>;
+}
