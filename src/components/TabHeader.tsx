@@ -1,0 +1,44 @@
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export function TabHeader({ title }: { title: string }): ReactNode {
+  const { t } = useLocalization();
+  const navigation = useRootNavigation();
+  return (
+    <View style={styles.header}>
+      <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        glyph={Search}
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <IconButton
+        glyph={Settings}
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+});

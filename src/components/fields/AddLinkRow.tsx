@@ -1,0 +1,39 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+
+import { useEditorContext } from '@/hooks/editor/useEditorContext';
+import { concatNotebooks } from '@/lib/domain/notebook';
+
+import { MenuRow } from '../MenuRow';
+import {
+  RecordPickerSheet,
+  type PickedRecord,
+  type RecordPickerProps,
+} from '../pickers/RecordPickerSheet';
+
+interface AddLinkRowProps extends Pick<RecordPickerProps, 'kinds' | 'isMultiple' | 'excludedIds'> {
+  label: string;
+  onPick: (records: PickedRecord[]) => void;
+}
+
+/** Opens a picker from a form. Records that are created in it are stored when the form is saved. */
+export function AddLinkRow({ label, onPick, ...pickerProps }: AddLinkRowProps): ReactNode {
+  const { updateAdditions } = useEditorContext();
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <MenuRow glyph={Plus} color="accent" label={label} onPress={() => setIsPicking(true)} />
+      {isPicking && (
+        <RecordPickerSheet
+          {...pickerProps}
+          title={label}
+          onPick={(records, newRecords) => {
+            updateAdditions((additions) => concatNotebooks(additions, newRecords));
+            onPick(records);
+          }}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useFormContext, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useField, type FieldProps } from '@/hooks/editor/useField';
+import { useLocalization } from '@/hooks/useLocalization';
+import { resolveDateInput, type DateInput } from '@/lib/domain/dateInput';
+import { formatEraYear } from '@/lib/domain/era';
+import { getDefaultCalendar } from '@/lib/domain/histDate';
+import { parseHistDate } from '@/lib/domain/parseHistDate';
+import { spacing } from '@/theme';
+
+import { DateOptions } from './DateOptions';
+import { FieldError } from './FieldError';
+import { FieldFrame } from './FieldFrame';
+import { Input } from './Input';
+
+const BLANK_DATE: DateInput = { year: '' };
+
+/** A historical date. A whole date that is typed or pasted into the year fills the other parts. */
+export function DateField<Values extends FieldValues>({
+  label,
+  ...fieldProps
+}: FieldProps<Values, FieldPath<Values>> & { label: string }): ReactNode {
+  const { t } = useLocalization();
+  const { trigger } = useFormContext<Values>();
+  const { value, setValue, errorText, isFetched } = useField<
+    Values,
+    FieldPath<Values>,
+    DateInput | null
+  >(fieldProps);
+  const input = value ?? BLANK_DATE;
+  const result = resolveDateInput(input);
+  const date = result.success ? result.date : null;
+
+  // The year text stays as typed until it loses focus, while the other parts follow it at once.
+  const typedYear = parseHistDate(String(input.year));
+  const shownInput = date && typedYear.success && typedYear.date.month ? date : input;
+
+  const changeYear = (year: string): void => {
+    const isCalendarChosen = date !== null && date.calendar !== getDefaultCalendar(date.year);
+    const calendar = isCalendarChosen || !date ? input.calendar : undefined;
+    setValue({ ...input, year, calendar, eraText: undefined });
+  };
+
+  const finishYear = (): void => {
+    if (typeof input.year === 'string' && result.success && value) setValue(result.date);
+    void trigger(fieldProps.name);
+  };
+
+  const renderPart = (part: 'month' | 'day'): ReactNode => (
+    <Input
+      aria-label={`${label}: ${t(`editor.date.${part}`)}`}
+      placeholder={t(`editor.date.${part}`)}
+      inputMode="numeric"
+      value={String(shownInput[part] ?? '')}
+      onChangeText={(text) => setValue({ ...shownInput, [part]: text })}
+      onBlur={() => void trigger(fieldProps.name)}
+      isInvalid={errorText !== undefined && Boolean(shownInput[part])}
+      isFetched={isFetched}
+      style={styles.part}
+    />
+  );
+
+  return (
+    <FieldFrame label={label} isFetched={isFetched}>
+      <View style={styles.parts}>
+        <Input
+          aria-label={`${label}: ${t('editor.date.year')}`}
+          placeholder={t('editor.date.yearPlaceholder')}
+          autoCapitalize="none"
+          suffix={date && formatEraYear(date)}
+          value={String(input.year)}
+          onChangeText={changeYear}
+          onBlur={finishYear}
+          isInvalid={errorText !== undefined}
+          isFetched={isFetched}
+          style={styles.year}
+        />
+        {renderPart('month')}
+        {renderPart('day')}
+      </View>
+      {errorText !== undefined && <FieldError text={errorText} />}
+      {input.year !== '' && (
+        <DateOptions
+          label={label}
+          input={{ ...shownInput, approx: date?.approx ?? input.approx }}
+          calendar={date?.calendar ?? input.calendar ?? 'japanese'}
+          onChange={(changes) => setValue({ ...(date ?? input), ...changes })}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  year: { flexGrow: 5, flexBasis: 128 },
+  part: { flexGrow: 1, flexBasis: 70 },
+});

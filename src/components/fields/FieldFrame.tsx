@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocalization } from '@/hooks/useLocalization';
+import { spacing } from '@/theme';
+
+import { Badge } from '../Badge';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+
+export function FetchedMark(): ReactNode {
+  const { t } = useLocalization();
+  return <Badge isWarning label={t('editor.fetchedMark')} />;
+}
+
+interface FieldFrameProps {
+  label: string;
+  errorText?: string;
+  isFetched?: boolean;
+  children: ReactNode;
+}
+
+/** The label above a control, and the error below it. */
+export function FieldFrame({ label, errorText, isFetched, children }: FieldFrameProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      <View style={styles.header}>
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+        {isFetched && <FetchedMark />}
+      </View>
+      {children}
+      {errorText !== undefined && <FieldError text={errorText} />}
+    </View>
+  );
+}
+
+/** Two fields side by side. */
+export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  return (
+    <View style={styles.pair}>
+      <View style={styles.half}>{children[0]}</View>
+      <View style={styles.half}>{children[1]}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  pair: { flexDirection: 'row', gap: spacing.md },
+  half: { flex: 1 },
+});

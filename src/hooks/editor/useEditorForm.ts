@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import type { Draft, EditorContent } from '@/lib/domain/draft';
+import { createNotebook } from '@/lib/domain/notebook';
+import { recordDefinitions } from '@/lib/domain/records/recordDefinitions';
+import type { RecordKind } from '@/lib/domain/records/recordKind';
+
+import { useDraftWriter, type DraftWriter } from './useDraftWriter';
+import type { EditorContextValue } from './useEditorContext';
+import type { EditorSeed } from './useEditorSeed';
+
+type ExtraContent = Omit<EditorContent, 'values'>;
+
+export interface EditorForm {
+  form: UseFormReturn;
+  context: EditorContextValue;
+  isDirty: boolean;
+  draftWriter: DraftWriter;
+}
+
+/** Holds an editor's content, starting from `resumedDraft` if given, and keeps its draft stored. */
+export function useEditorForm<Kind extends RecordKind>(
+  { kind, recordId, values, storedUpdatedAt }: EditorSeed<Kind>,
+  resumedDraft: Draft<Kind> | null,
+): EditorForm {
+  const schema = recordDefinitions[kind].schema as z.ZodType<FieldValues, FieldValues>;
+  const form = useForm<FieldValues>({
+    resolver: zodResolver(schema),
+    defaultValues: resumedDraft?.content.values ?? values,
+    shouldFocusError: false,
+  });
+  const [extraContent, setExtraContent] = useState<ExtraContent>({
+    additions: resumedDraft?.content.additions ?? createNotebook(),
+    fetchedFields: resumedDraft?.content.fetchedFields ?? [],
+  });
+  const hasNewRelations = extraContent.additions.relations.length > 0;
+  const isDirty = form.formState.isDirty || hasNewRelations || resumedDraft !== null;
+
+  const draftWriter = useDraftWriter({ kind, recordId }, () => {
+    const content = { ...extraContent, values: form.getValues() } as EditorContent;
+    const isUnchanged = JSON.stringify(content.values) === JSON.stringify(values);
+    if (isUnchanged && !hasNewRelations) return null;
+    const baseUpdatedAt = resumedDraft ? resumedDraft.baseUpdatedAt : storedUpdatedAt;
+    return { kind, recordId, baseUpdatedAt, content };
+  });
+  const { scheduleWrite, writeNow } = draftWriter;
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ errors = {} }) => {
+          scheduleWrite();
+          // A change can resolve another field's error, such as a death before the birth.
+          const invalidNames = Object.keys(errors);
+          if (invalidNames.length > 0) void form.trigger(invalidNames);
+        },
+      }),
+    [form, scheduleWrite],
+  );
+
+  const context = useMemo((): EditorContextValue => {
+    const updateContent = (update: (content: ExtraContent) => Partial<ExtraContent>): void => {
+      setExtraContent((content) => ({ ...content, ...update(content) }));
+      scheduleWrite();
+    };
+    return {
+      ...extraContent,
+      updateAdditions: (update) =>
+        updateContent(({ additions }) => ({ additions: update(additions) })),
+      updateFetchedFields: (update) =>
+        updateContent(({ fetchedFields }) => ({ fetchedFields: update(fetchedFields) })),
+      flushDraft: writeNow,
+    };
+  }, [extraContent, scheduleWrite, writeNow]);
+
+  return { form, context, isDirty, draftWriter };
+}

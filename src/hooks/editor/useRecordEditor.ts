@@ -1,0 +1,115 @@
+import { useRef, useState } from 'react';
+
+import { saveRecord } from '@/lib/database/commands/saveRecord';
+import type { Draft } from '@/lib/domain/draft';
+import { recordDefinitions, type RecordByKind } from '@/lib/domain/records/recordDefinitions';
+import type { RecordKind } from '@/lib/domain/records/recordKind';
+
+import { useDatabaseMutation } from '../useDatabaseMutation';
+import { useDeleteRecord } from '../useDeleteRecord';
+import { useServices } from '../useServices';
+import { useEditorExit } from './useEditorExit';
+import { useEditorForm, type EditorForm } from './useEditorForm';
+import type { EditorSeed } from './useEditorSeed';
+
+/** A question that the editor waits on. */
+export interface EditorPrompt {
+  type: 'discard' | 'overwrite' | 'delete';
+  confirm: () => void;
+}
+
+export interface RecordEditor extends Pick<EditorForm, 'form' | 'context'> {
+  prompt: EditorPrompt | null;
+  dismissPrompt: () => void;
+  saveError: Error | null;
+  isSaving: boolean;
+  submitForm: (onInvalid: () => void) => void;
+  requestDelete: () => void;
+}
+
+/** Validates, saves, deletes and discards for the editor of any record kind. */
+export function useRecordEditor<Kind extends RecordKind>(
+  seed: EditorSeed<Kind>,
+  resumedDraft: Draft<Kind> | null,
+): RecordEditor {
+  const { kind, recordId, storedUpdatedAt } = seed;
+  const { playHaptic } = useServices();
+  const { form, context, isDirty, draftWriter } = useEditorForm(seed, resumedDraft);
+  const [prompt, setPrompt] = useState<EditorPrompt | null>(null);
+  // State would lag behind the second tap of a double tap.
+  const hasSaveStarted = useRef(false);
+
+  const showPrompt = (type: EditorPrompt['type'], onConfirm: () => void): void =>
+    setPrompt({
+      type,
+      confirm: () => {
+        setPrompt(null);
+        onConfirm();
+      },
+    });
+
+  const exit = useEditorExit(isDirty, (continueExit) =>
+    showPrompt('discard', () => {
+      void draftWriter.removeDraft();
+      continueExit();
+    }),
+  );
+
+  const saveMutation = useDatabaseMutation(
+    (database, record: RecordByKind[Kind]) =>
+      saveRecord(database, {
+        kind,
+        record,
+        additions: context.additions,
+        draft: { kind, recordId },
+      }),
+    {
+      onSuccess: (_, { id }) => {
+        void draftWriter.removeDraft();
+        playHaptic('impact');
+        exit.exitToDetail({ kind, id });
+      },
+      onError: () => {
+        hasSaveStarted.current = false;
+        draftWriter.scheduleWrite();
+      },
+    },
+  );
+
+  const saveOnce = (record: RecordByKind[Kind]): void => {
+    if (hasSaveStarted.current) return;
+    hasSaveStarted.current = true;
+    draftWriter.cancelWrite();
+    saveMutation.mutate(record);
+  };
+
+  const deleteMutation = useDeleteRecord(() => {
+    void draftWriter.removeDraft();
+    exit.exitDeleted(seed.values.id);
+  });
+
+  const isDraftOutdated =
+    resumedDraft !== null &&
+    storedUpdatedAt !== null &&
+    resumedDraft.baseUpdatedAt !== storedUpdatedAt;
+
+  return {
+    form,
+    context,
+    prompt,
+    dismissPrompt: () => setPrompt(null),
+    saveError: saveMutation.error,
+    isSaving: saveMutation.isPending,
+    submitForm: (onInvalid) =>
+      void form.handleSubmit((values) => {
+        const save = (): void => saveOnce(values as RecordByKind[Kind]);
+        if (isDraftOutdated) showPrompt('overwrite', save);
+        else save();
+      }, onInvalid)(),
+    requestDelete: () =>
+      showPrompt('delete', () => {
+        const name = recordDefinitions[kind].getName(seed.values);
+        deleteMutation.mutate({ kind, id: seed.values.id, name });
+      }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { PhotoServices } from '@/lib/services/PhotoServices';
+
+export function createPhotoServices(): PhotoServices {
+  return {};
+}
