@@ -1,5 +1,7 @@
 import type { FamilyRelation, FamilyTreeInput } from '@/lib/diagram/family/types';
 
+import { createRandom } from './createRandom';
+
 interface GeneratorOptions {
   seed: number;
   personCount: number;
@@ -14,16 +16,6 @@ interface GeneratedPerson {
   birthYear: number;
   father?: GeneratedPerson;
   isMarried?: boolean;
-}
-
-/** Park-Miller generator of numbers in [0, 1). */
-function createRandom(seed: number): () => number {
-  const modulus = 2 ** 31 - 1;
-  let state = ((Math.abs(seed) % modulus) * 1_000_003) % modulus || 1;
-  return () => {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  };
 }
 
 /**

@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { removeTemporaryDirectories } from './createTemporaryDirectory';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -21,3 +23,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+afterAll(removeTemporaryDirectories);

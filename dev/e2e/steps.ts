@@ -1,0 +1,32 @@
+import type { TFunction } from 'i18next';
+import type { Page } from 'playwright-core';
+
+import type { TabParamList } from '@/lib/navigation/routes';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Taps the first visible control whose accessible name is `name`, or matches it if a RegExp. */
+export async function tap(page: Page, name: string | RegExp, role: Role = 'button'): Promise<void> {
+  await page.getByRole(role, { name, exact: true }).first().click();
+}
+
+export async function openTab(page: Page, t: TFunction, tab: keyof TabParamList): Promise<void> {
+  await tap(page, t(`common.tabs.${tab}`), 'tab');
+}
+
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  const input = page.getByRole('textbox', { name: label, exact: true }).last();
+  await input.fill(text);
+  await input.blur();
+}
+
+export async function searchFor(page: Page, text: string): Promise<void> {
+  await page.getByRole('searchbox').fill(text);
+}
+
+/** Scrolls whatever is under the centre of the screen. */
+export async function scrollBy(page: Page, distance: number): Promise<void> {
+  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+  await page.mouse.move(width / 2, height / 2);
+  await page.mouse.wheel(0, distance);
+}

@@ -1,0 +1,5 @@
+import type { ImageExportServices } from '@/lib/services/ImageExportServices';
+
+export function createTestImageExportServices(): ImageExportServices {
+  return {};
+}

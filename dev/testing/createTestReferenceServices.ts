@@ -1,0 +1,5 @@
+import type { ReferenceServices } from '@/lib/services/ReferenceServices';
+
+export function createTestReferenceServices(): ReferenceServices {
+  return {};
+}

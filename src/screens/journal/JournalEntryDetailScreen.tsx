@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function JournalEntryDetailScreen(): ReactNode {
+  return null;
+}
