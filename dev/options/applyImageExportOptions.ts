@@ -1,5 +1,7 @@
 import type { Services } from '@/lib/services/Services';
 
-export function applyImageExportOptions(services: Services, _options: URLSearchParams): Services {
-  return services;
+/** `photoLibrary=denied` refuses the permission to save images. */
+export function applyImageExportOptions(services: Services, options: URLSearchParams): Services {
+  if (options.get('photoLibrary') !== 'denied') return services;
+  return { ...services, saveToPhotoLibrary: async () => 'permissionDenied' };
 }
