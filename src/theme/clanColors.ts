@@ -11,8 +11,9 @@ const CLAN_COLORS = [
 
 const CLAN_SUFFIX_PATTERN = /(氏|家|\s+clan)$/i;
 const COMMON_SURNAME_LENGTH = 2;
-const HASH_MULTIPLIER = 31;
-const HASH_MODULUS = 1009;
+/** Chosen so that the best-known clans get different colours. */
+const HASH_MULTIPLIER = 6;
+const HASH_MODULUS = 509;
 
 /** Derives a colour from the clan, else the surname. 織田氏, 織田家 and 織田信長 get the same one. */
 export function getClanColor({ name, clan }: { name: string; clan: string }): string {

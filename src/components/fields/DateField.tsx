@@ -53,6 +53,7 @@ export function DateField<Values extends FieldValues>({
       aria-label={`${label}: ${t(`editor.date.${part}`)}`}
       placeholder={t(`editor.date.${part}`)}
       inputMode="numeric"
+      suffix={shownInput[part] ? t(`editor.date.units.${part}`) : null}
       value={String(shownInput[part] ?? '')}
       onChangeText={(text) => setValue({ ...shownInput, [part]: text })}
       onBlur={() => void trigger(fieldProps.name)}
@@ -95,6 +96,6 @@ export function DateField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  year: { flexGrow: 5, flexBasis: 128 },
-  part: { flexGrow: 1, flexBasis: 70 },
+  year: { flexGrow: 5, flexBasis: 124 },
+  part: { flexGrow: 1, flexBasis: 72 },
 });

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
-import type { DateInput } from '@/lib/domain/dateInput';
+import { resolveDateInput, type DateInput } from '@/lib/domain/dateInput';
 import type { Calendar } from '@/lib/domain/histDate';
 import { spacing } from '@/theme';
 
@@ -25,7 +25,9 @@ export function DateOptions({ label, input, calendar, onChange }: DateOptionsPro
   const { t } = useLocalization();
   const [isEraRequested, setIsEraRequested] = useState(false);
   const isEraVisible = isEraRequested || Boolean(input.eraText);
-  const canBeLeapMonth = input.isLeapMonth || (calendar === 'japanese' && Boolean(input.month));
+  // Few months were followed by a leap month, so the box appears only for those.
+  const leapResult = resolveDateInput({ ...input, isLeapMonth: true });
+  const canBeLeapMonth = input.isLeapMonth || (leapResult.success && leapResult.date?.isLeapMonth);
   const eraLabel = `${label}: ${t('editor.date.eraText')}`;
   return (
     <>

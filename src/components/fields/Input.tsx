@@ -56,7 +56,11 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          Boolean(suffix) && styles.beforeSuffix,
+        ]}
       />
       {suffix ? (
         <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.suffix}>
@@ -91,5 +95,6 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  suffix: { maxWidth: '50%', paddingRight: spacing.md },
+  beforeSuffix: { paddingRight: 0 },
+  suffix: { maxWidth: '55%', paddingRight: spacing.sm + 2 },
 }));

@@ -49,7 +49,7 @@ function SheetFrame({ title, onClose, leading, footer, isTall, children }: Sheet
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.frame, { paddingTop: insets.top + spacing.xs }]}
       >
         <Animated.View
           style={[

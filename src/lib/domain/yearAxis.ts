@@ -1,27 +1,26 @@
-const TICK_STEPS = [5, 10, 20, 25, 50, 100, 250];
+const YEARS_PER_DECADE = 10;
+const TICK_STEPS = [10, 20, 25, 50, 100, 250];
 const WIDEST_TICK_STEP = 500;
 const MAX_INTERVAL_COUNT = 6;
 
 export interface YearAxis {
   firstYear: number;
   lastYear: number;
-  /** Evenly spaced round years, from `firstYear` to `lastYear`. */
+  /** The round years to label. */
   ticks: number[];
 }
 
-/** Returns an axis of round years that covers the given ones, and is never of zero length. */
+/** Returns an axis over the whole decades of the given years, so never one of zero length. */
 export function buildYearAxis(earliestYear: number, latestYear: number): YearAxis {
-  const countIntervals = (step: number): number =>
-    Math.floor(latestYear / step) + 1 - Math.floor(earliestYear / step);
+  const firstYear = earliestYear - (earliestYear % YEARS_PER_DECADE);
+  const lastYear = latestYear - (latestYear % YEARS_PER_DECADE) + YEARS_PER_DECADE;
   const step =
-    TICK_STEPS.find((size) => countIntervals(size) <= MAX_INTERVAL_COUNT) ?? WIDEST_TICK_STEP;
-  const firstYear = earliestYear - (earliestYear % step);
-  const intervalCount = countIntervals(step);
-  return {
-    firstYear,
-    lastYear: firstYear + intervalCount * step,
-    ticks: Array.from({ length: intervalCount + 1 }, (_, index) => firstYear + index * step),
-  };
+    TICK_STEPS.find((size) => (lastYear - firstYear) / size <= MAX_INTERVAL_COUNT) ??
+    WIDEST_TICK_STEP;
+  const ticks = [];
+  for (let year = Math.ceil(firstYear / step) * step; year <= lastYear; year += step)
+    ticks.push(year);
+  return { firstYear, lastYear, ticks };
 }
 
 /** Returns how far along `axis` a year lies, from 0 to 100. */

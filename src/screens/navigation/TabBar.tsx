@@ -22,6 +22,8 @@ const TAB_GLYPHS: Record<keyof TabParamList, Glyph> = {
   Timeline: ScrollText,
 };
 
+const MIN_LABEL_LENGTH = 10;
+
 /** Unlike the stock bar, it sizes tabs by their labels, so "Places & Events" fits a small phone. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -30,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
+        const label = t(`common.tabs.${name}`);
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'textSecondary';
         const selectTab = (): void => {
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-selected={isSelected}
             onPress={selectTab}
-            style={styles.tab}
+            style={[styles.tab, { flex: Math.max(label.length, MIN_LABEL_LENGTH) }]}
           >
             <Icon glyph={TAB_GLYPHS[name]} color={color} size={24} />
             <Text
@@ -52,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
-              {t(`common.tabs.${name}`)}
+              {label}
             </Text>
           </Touchable>
         );
@@ -69,9 +72,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 56,
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm,

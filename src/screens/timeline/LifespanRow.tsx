@@ -10,8 +10,6 @@ import type { WarlordSummary } from '@/lib/domain/records/recordSummary';
 import { getAxisPercent, type YearAxis } from '@/lib/domain/yearAxis';
 import { createStyles, getClanColor, radii, spacing } from '@/theme';
 
-export const LIFESPAN_MARGIN = 28;
-
 const BAR_HEIGHT = 10;
 
 export function LifespanRow({
@@ -30,11 +28,9 @@ export function LifespanRow({
   const end = getAxisPercent(axis, (deathDate ?? birthDate)?.year ?? axis.firstYear);
   return (
     <Touchable onPress={() => openRecord(warlord)} style={styles.row}>
-      <View style={[StyleSheet.absoluteFill, styles.grid]}>
-        {axis.ticks.map((year) => (
-          <View key={year} style={styles.gridLine} />
-        ))}
-      </View>
+      {axis.ticks.map((year) => (
+        <View key={year} style={[styles.gridLine, { left: `${getAxisPercent(axis, year)}%` }]} />
+      ))}
       <View style={styles.labelRow}>
         <View style={[styles.indent, { width: `${start}%` }]} />
         <View style={styles.label}>
@@ -57,9 +53,14 @@ export function LifespanRow({
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { minHeight: 52, justifyContent: 'center', gap: 2, marginHorizontal: LIFESPAN_MARGIN },
-  grid: { flexDirection: 'row', justifyContent: 'space-between' },
-  gridLine: { width: StyleSheet.hairlineWidth, backgroundColor: colors.border },
+  row: { minHeight: 52, justifyContent: 'center', gap: 2, marginHorizontal: spacing.xl },
+  gridLine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: StyleSheet.hairlineWidth,
+    backgroundColor: colors.border,
+  },
   labelRow: { flexDirection: 'row' },
   // The label starts with its bar, unless it would run past the edge.
   indent: { flexShrink: 1 },
@@ -71,5 +72,12 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   name: { flexShrink: 1 },
-  bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.pill },
+  // The outline keeps the clan colours visible on the dark background.
+  bar: {
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.textSecondary,
+    height: BAR_HEIGHT,
+    minWidth: BAR_HEIGHT,
+    borderRadius: radii.pill,
+  },
 }));

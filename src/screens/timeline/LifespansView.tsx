@@ -18,10 +18,10 @@ import {
   type YearRange,
 } from '@/lib/database/queries/lifespans';
 import type { WarlordSummary } from '@/lib/domain/records/recordSummary';
-import { buildYearAxis } from '@/lib/domain/yearAxis';
+import { buildYearAxis, getAxisPercent } from '@/lib/domain/yearAxis';
 import { spacing } from '@/theme';
 
-import { LIFESPAN_MARGIN, LifespanRow } from './LifespanRow';
+import { LifespanRow } from './LifespanRow';
 import type { TimelineFilters } from './useTimelineFilters';
 
 const TICK_LABEL_WIDTH = 40;
@@ -44,7 +44,7 @@ function LifespanChart({
             color="textSecondary"
             maxFontSizeMultiplier={1.2}
             isCentered
-            style={styles.tick}
+            style={[styles.tick, { left: `${getAxisPercent(axis, year)}%` }]}
           >
             {year}
           </Text>
@@ -94,11 +94,6 @@ export function LifespansView({ filters }: { filters: TimelineFilters }): ReactN
 }
 
 const styles = StyleSheet.create({
-  axis: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    marginHorizontal: LIFESPAN_MARGIN - TICK_LABEL_WIDTH / 2,
-    paddingVertical: spacing.xs,
-  },
-  tick: { width: TICK_LABEL_WIDTH },
+  axis: { height: spacing.xl, justifyContent: 'center', marginHorizontal: spacing.xl },
+  tick: { position: 'absolute', width: TICK_LABEL_WIDTH, marginLeft: -TICK_LABEL_WIDTH / 2 },
 });

@@ -32,8 +32,8 @@ test('acceptance 2: a warlord with both years is listed, and is twice on the tim
 
   expect(await screen.findByRole('button', { name: /Oda Nobunaga.*1534–1582/ })).toBeVisible();
   await openTab('Timeline');
-  expect(await screen.findByText('Oda Nobunaga is born')).toBeVisible();
-  expect(screen.getByText('Oda Nobunaga dies')).toBeVisible();
+  expect(await screen.findByText('Birth of Oda Nobunaga')).toBeVisible();
+  expect(screen.getByText('Death of Oda Nobunaga')).toBeVisible();
 });
 
 test('acceptance 3: a death before the birth blocks the save with a year error', async () => {
