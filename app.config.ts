@@ -9,12 +9,13 @@ const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: 'The camera is used to take photos for your journal entries.',
     NSPhotoLibraryUsageDescription: 'The photos you choose are added to your journal entries.',
-    NSPhotoLibraryAddUsageDescription: 'The diagrams you export are saved to your photo library.',
+    NSPhotoLibraryAddUsageDescription:
+      'The diagrams and photos you choose to save go to your photo library.',
   },
   ja: {
     NSCameraUsageDescription: '記録に添える写真を撮影するために、カメラを使用します。',
     NSPhotoLibraryUsageDescription: '選んだ写真を記録に添えるために、写真ライブラリを使用します。',
-    NSPhotoLibraryAddUsageDescription: '書き出した相関図や家系図を、写真ライブラリに保存します。',
+    NSPhotoLibraryAddUsageDescription: '書き出した図や記録の写真を、写真ライブラリに保存します。',
   },
 };
 

@@ -12,6 +12,8 @@ export interface EditorContextValue {
   updateFetchedFields: (update: (fieldNames: string[]) => string[]) => void;
   /** Writes the draft now, before the app hands over to another one and may be killed. */
   flushDraft: () => Promise<void>;
+  /** Makes Save wait for `task`, which never rejects. A waiting save is dropped if it gives false. */
+  deferSave: (task: Promise<boolean>) => void;
 }
 
 /** The default lets fields also work in a small form that is not a record editor. */
@@ -21,6 +23,7 @@ export const EditorContext = createContext<EditorContextValue>({
   fetchedFields: [],
   updateFetchedFields: () => undefined,
   flushDraft: async () => undefined,
+  deferSave: () => undefined,
 });
 
 export function useEditorContext(): EditorContextValue {

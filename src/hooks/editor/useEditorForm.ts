@@ -19,6 +19,8 @@ export interface EditorForm {
   context: EditorContextValue;
   isDirty: boolean;
   draftWriter: DraftWriter;
+  /** The task given to `deferSave`, until it ends. */
+  pendingTask: Promise<boolean> | null;
 }
 
 /** Holds an editor's content, starting from `resumedDraft` if given, and keeps its draft stored. */
@@ -36,6 +38,7 @@ export function useEditorForm<Kind extends RecordKind>(
     additions: resumedDraft?.content.additions ?? createNotebook(),
     fetchedFields: resumedDraft?.content.fetchedFields ?? [],
   });
+  const [pendingTask, setPendingTask] = useState<Promise<boolean> | null>(null);
   const hasNewRelations = extraContent.additions.relations.length > 0;
   const isDirty = form.formState.isDirty || hasNewRelations || resumedDraft !== null;
 
@@ -74,8 +77,12 @@ export function useEditorForm<Kind extends RecordKind>(
       updateFetchedFields: (update) =>
         updateContent(({ fetchedFields }) => ({ fetchedFields: update(fetchedFields) })),
       flushDraft: writeNow,
+      deferSave: (task) => {
+        setPendingTask(task);
+        void task.then(() => setPendingTask((current) => (current === task ? null : current)));
+      },
     };
   }, [extraContent, scheduleWrite, writeNow]);
 
-  return { form, context, isDirty, draftWriter };
+  return { form, context, isDirty, draftWriter, pendingTask };
 }

@@ -34,7 +34,8 @@ export function useRecordEditor<Kind extends RecordKind>(
 ): RecordEditor {
   const { kind, recordId, storedUpdatedAt } = seed;
   const { playHaptic } = useServices();
-  const { form, context, isDirty, draftWriter } = useEditorForm(seed, resumedDraft);
+  const { form, context, isDirty, draftWriter, pendingTask } = useEditorForm(seed, resumedDraft);
+  const [isSaveDeferred, setIsSaveDeferred] = useState(false);
   const [prompt, setPrompt] = useState<EditorPrompt | null>(null);
   // State would lag behind the second tap of a double tap.
   const hasSaveStarted = useRef(false);
@@ -93,19 +94,28 @@ export function useRecordEditor<Kind extends RecordKind>(
     storedUpdatedAt !== null &&
     resumedDraft.baseUpdatedAt !== storedUpdatedAt;
 
+  const submitForm = async (onInvalid: () => void): Promise<void> => {
+    if (pendingTask) {
+      setIsSaveDeferred(true);
+      const isTaskComplete = await pendingTask;
+      setIsSaveDeferred(false);
+      if (!isTaskComplete) return;
+    }
+    await form.handleSubmit((values) => {
+      const save = (): void => saveOnce(values as RecordByKind[Kind]);
+      if (isDraftOutdated) showPrompt('overwrite', save);
+      else save();
+    }, onInvalid)();
+  };
+
   return {
     form,
     context,
     prompt,
     dismissPrompt: () => setPrompt(null),
     saveError: saveMutation.error,
-    isSaving: saveMutation.isPending,
-    submitForm: (onInvalid) =>
-      void form.handleSubmit((values) => {
-        const save = (): void => saveOnce(values as RecordByKind[Kind]);
-        if (isDraftOutdated) showPrompt('overwrite', save);
-        else save();
-      }, onInvalid)(),
+    isSaving: isSaveDeferred || saveMutation.isPending,
+    submitForm: (onInvalid) => void submitForm(onInvalid),
     requestDelete: () =>
       showPrompt('delete', () => {
         const name = recordDefinitions[kind].getName(seed.values);

@@ -1,10 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { HighlightedText } from '@/components/HighlightedText';
 import { RecordLinkRow } from '@/components/records/RecordLinkRow';
 import type { SearchResult } from '@/lib/database/queries/globalSearch';
 import { buildExcerpt, matchesSearchTerms } from '@/lib/domain/search';
-
-import { HighlightedText } from './HighlightedText';
 
 /** Returns the passage that explains a match which the name and reading do not. */
 function findExcerpt({ record, texts }: SearchResult, terms: string[]): string | null {

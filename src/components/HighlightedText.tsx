@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Mark } from '@/components/Text';
 import { findMatchRanges } from '@/lib/domain/search';
+
+import { Mark } from './Text';
 
 /** The content of a `Text`, with the parts that match `terms` marked. */
 export function HighlightedText({ text, terms }: { text: string; terms: string[] }): ReactNode {
