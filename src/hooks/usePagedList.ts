@@ -41,7 +41,7 @@ export function usePagedList<Row>(source: ListSource<Row>): UseQueryResult<Paged
     queryKey: [...source.key, 'sections'],
     queryFn: async () => {
       const sections = await source.readSections(database);
-      await queryClient.fetchQuery(getPageQuery(database, source, 0));
+      if (sections.length > 0) await queryClient.fetchQuery(getPageQuery(database, source, 0));
       return { source, sections };
     },
     placeholderData: keepPreviousData,

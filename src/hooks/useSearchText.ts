@@ -11,8 +11,8 @@ export interface SearchText {
   setText: (text: string) => void;
 }
 
-export function useSearchText(): SearchText {
-  const [text, setText] = useState('');
+export function useSearchText(initialText = ''): SearchText {
+  const [text, setText] = useState(initialText);
   const [debouncedText] = useDebounce(text.trim(), DEBOUNCE_MS, { leading: true });
   return { text, debouncedText, setText };
 }
