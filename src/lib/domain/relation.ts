@@ -5,6 +5,7 @@ import {
   identityShape,
   periodShape,
   shortTextSchema,
+  type Identity,
   type Period,
 } from './fieldSchemas';
 
@@ -18,6 +19,8 @@ export const RELATION_KINDS = [
 ] as const;
 
 export const RELATION_SUBTYPES = ['biological', 'adoptive', 'principalWife', 'concubine'] as const;
+
+export const FAMILY_KINDS = ['parentChild', 'spouse'] as const;
 
 const LABEL_SEPARATOR = ' / ';
 
@@ -35,6 +38,7 @@ export const relationSchema = z.object({
 export type Relation = z.output<typeof relationSchema>;
 export type RelationInput = z.input<typeof relationSchema>;
 export type RelationKind = Relation['kind'];
+export type RelationSubtype = Relation['subtype'];
 
 export class RelationError extends Error {
   constructor(
@@ -47,6 +51,32 @@ export class RelationError extends Error {
 
 export function isDirectedKind(kind: RelationKind): boolean {
   return kind === 'lordVassal' || kind === 'parentChild';
+}
+
+export function isFamilyKind(kind: RelationKind): kind is (typeof FAMILY_KINDS)[number] {
+  return kind === 'parentChild' || kind === 'spouse';
+}
+
+/** Returns the subtypes that `kind` can have, with null for an unspecified one. */
+export function getSubtypes(kind: RelationKind): RelationSubtype[] {
+  if (kind === 'parentChild') return [null, 'biological', 'adoptive'];
+  return kind === 'spouse' ? [null, 'principalWife', 'concubine'] : [null];
+}
+
+export function createRelation(
+  identity: Identity,
+  fields: Pick<Relation, 'kind' | 'fromId' | 'toId'> & Partial<Pick<Relation, 'subtype'>>,
+): Relation {
+  return { ...identity, subtype: null, label: '', periods: [], ...fields };
+}
+
+/** Returns the ids at the other end of the relations of `warlordId`, each once. */
+export function getRelatedIds(relations: Relation[], warlordId: string): string[] {
+  const ids = relations.flatMap(({ fromId, toId }) => {
+    if (fromId === warlordId) return toId;
+    return toId === warlordId ? fromId : [];
+  });
+  return [...new Set(ids)];
 }
 
 /** Sorts periods, drops undated ones and joins those that overlap. A null bound is open. */
@@ -71,7 +101,8 @@ export function joinPeriods(periods: Period[]): Period[] {
 export function normalizeRelation(relation: Relation): Relation {
   const { kind, fromId, toId } = relation;
   const pair = isDirectedKind(kind) || fromId < toId ? {} : { fromId: toId, toId: fromId };
-  return { ...relation, ...pair, periods: joinPeriods(relation.periods) };
+  const subtype = getSubtypes(kind).includes(relation.subtype) ? relation.subtype : null;
+  return { ...relation, ...pair, subtype, periods: joinPeriods(relation.periods) };
 }
 
 /** Adds the periods and the label of `duplicate` to `relation`, which keeps its identity. */

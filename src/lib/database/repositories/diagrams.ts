@@ -25,3 +25,12 @@ export async function writeDiagrams(database: Database, diagrams: Diagram[]): Pr
   await upsertRows(database, 'diagrams', rows);
   await replaceChildRows(database, NODES, diagrams, nodeRows);
 }
+
+/** Returns all diagrams without their nodes, the most recently changed first. */
+export function listDiagrams(database: Database): Promise<Omit<Diagram, 'nodes'>[]> {
+  return database.selectFrom('diagrams').selectAll().orderBy('updatedAt', 'desc').execute();
+}
+
+export async function deleteDiagram(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('diagrams').where('id', '=', id).execute();
+}

@@ -4,8 +4,10 @@ import {
   closesAncestryCycle,
   mergeRelations,
   normalizeRelation,
+  RELATION_KINDS,
   RelationError,
   type Relation,
+  type RelationKind,
 } from '@/lib/domain/relation';
 
 import type { Database } from '../driver';
@@ -25,12 +27,14 @@ export async function readAllRelations(database: Database): Promise<Relation[]> 
 export async function readRelationsOf(
   database: Database,
   warlordIds: string[],
+  kinds: readonly RelationKind[] = RELATION_KINDS,
 ): Promise<Relation[]> {
   const ids = listIds(warlordIds);
   const rows = await database
     .selectFrom('relations')
     .selectAll()
     .where((builder) => builder.or([builder('fromId', 'in', ids), builder('toId', 'in', ids)]))
+    .where('kind', 'in', kinds)
     .execute();
   return rows.map(decodeRelation);
 }
