@@ -1,16 +1,34 @@
+import { Platform } from 'react-native';
+
 import { DATABASE_FILE_NAME, openDatabase } from '@/lib/database/openDatabase';
 import { writeNotebook } from '@/lib/database/repositories/notebook';
+import type { Notebook } from '@/lib/domain/notebook';
 import type { Services } from '@/lib/services/Services';
 
 import { generateNotebook } from '../fakes/generateNotebook';
+import { addSamplePhotos, addThumbnails } from '../fakes/photos/addSamplePhotos';
 import { createSampleNotebook } from '../fakes/sample/createSampleNotebook';
 
 const DEFAULT_WARLORD_COUNT = 10_000;
 
+async function createSeed(services: Services, options: URLSearchParams): Promise<Notebook> {
+  const isLarge = options.get('notebook') === 'large';
+  const notebook = isLarge
+    ? generateNotebook(Number(options.get('size') ?? DEFAULT_WARLORD_COUNT))
+    : createSampleNotebook(services.getLanguageCodes()[0] === 'ja' ? 'ja' : 'en');
+  // The photos are drawn on a canvas, which a phone does not have.
+  if (Platform.OS !== 'web') return notebook;
+
+  const entries = notebook.records.journalEntry;
+  const journalEntry = isLarge
+    ? await addThumbnails(services, entries, Number(options.get('photosPerEntry')))
+    : await addSamplePhotos(services, entries);
+  return { ...notebook, records: { ...notebook.records, journalEntry } };
+}
+
 /** `notebook=sample`, or `notebook=large` with `size` warlords, fills a notebook that is empty. */
 export async function seedNotebook(services: Services, options: URLSearchParams): Promise<void> {
-  const name = options.get('notebook');
-  if (name === null) return;
+  if (!options.has('notebook')) return;
 
   const database = await openDatabase(await services.openConnection(DATABASE_FILE_NAME));
   const existingRecord = await database
@@ -19,10 +37,7 @@ export async function seedNotebook(services: Services, options: URLSearchParams)
     .limit(1)
     .executeTakeFirst();
   if (!existingRecord) {
-    const notebook =
-      name === 'large'
-        ? generateNotebook(Number(options.get('size') ?? DEFAULT_WARLORD_COUNT))
-        : createSampleNotebook(services.getLanguageCodes()[0] === 'ja' ? 'ja' : 'en');
+    const notebook = await createSeed(services, options);
     await database.transaction().execute((transaction) => writeNotebook(transaction, notebook));
   }
   await database.destroy();

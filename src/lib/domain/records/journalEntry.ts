@@ -6,6 +6,7 @@ import type { RecordDefinition } from './recordDefinition';
 import { LINKABLE_KINDS } from './recordKind';
 
 export const JOURNAL_ENTRY_TYPES = ['siteVisit', 'reading', 'viewing'] as const;
+/** Limits adding only: an entry that a backup merge left with more photos can still be saved. */
 export const MAX_PHOTO_COUNT = 10;
 
 export type JournalEntryType = (typeof JOURNAL_ENTRY_TYPES)[number];
@@ -27,7 +28,7 @@ export const journalEntrySchema = z.object({
   visitDate: z.iso.date('invalidVisitDate'),
   histDate: histDateSchema,
   body: longTextSchema,
-  photos: z.array(photoSchema).max(MAX_PHOTO_COUNT, 'tooManyPhotos'),
+  photos: z.array(photoSchema),
   links: z.array(z.object({ kind: z.enum(LINKABLE_KINDS), id: z.string() })),
   tagIds: z.array(z.string()),
 });
