@@ -29,8 +29,12 @@ export const scenes: Scene[] = [
       await tap(page, t('common.close'));
       await tap(page, /^安土城 /);
       await capture('castle');
+      await tap(page, /織田信長/);
+      await page
+        .getByRole('button', { name: t('journal.logActions.reading') })
+        .scrollIntoViewIfNeeded();
       await scrollBy(page, 2000);
-      await capture('castle-entries');
+      await capture('warlord');
     },
   },
   {

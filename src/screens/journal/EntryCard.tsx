@@ -18,6 +18,7 @@ import { PhotoLabel } from './PhotoLabel';
 
 const MAX_BADGE_COUNT = 4;
 const MOSAIC_GAP = 2;
+const CARD_PADDING = 14;
 
 function PhotoMosaic({ entry }: { entry: JournalCard }): ReactNode {
   const { t } = useLocalization();
@@ -84,12 +85,12 @@ export function EntryCard({ entry, searchTerms }: EntryCardProps): ReactNode {
                 {highlightMatches(entry.excerpt)}
               </Text>
             )}
-            <EntryBadges entry={entry} />
           </View>
           {!hasMosaic && coverFileName !== undefined && (
             <PhotoImage fileName={coverFileName} style={styles.thumbnail} />
           )}
         </View>
+        <EntryBadges entry={entry} />
       </Card>
     </Touchable>
   );
@@ -104,10 +105,17 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
   thumbnail: { width: 72, height: 72, borderRadius: radii.badge },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: -spacing.xs,
+    paddingHorizontal: CARD_PADDING,
+    paddingBottom: spacing.md,
+  },
 });

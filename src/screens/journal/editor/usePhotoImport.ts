@@ -47,7 +47,7 @@ interface PhotoImport {
 /** Copies picked photos into the entry one at a time, and writes the draft after each step. */
 export function usePhotoImport(): PhotoImport {
   const services = useServices();
-  const { getValues, setValue } = useFormContext<EntryFormValues>();
+  const { getValues, setValue, unregister } = useFormContext<EntryFormValues>();
   const { flushDraft, deferSave } = useEditorContext();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [problems, setProblems] = useState<ImportProblems>({});
@@ -55,8 +55,11 @@ export function usePhotoImport(): PhotoImport {
   const runningImport = useRef<AbortController | null>(null);
 
   const getFreeCount = (): number => Math.max(0, MAX_PHOTO_COUNT - getValues('photos').length);
+  // Values are removed with `unregister`: a key that holds `undefined` would count as a change.
   const setQueue = (queue: PickedPhoto[]): void =>
-    setValue('photoQueue', queue.length > 0 ? queue : undefined, { shouldDirty: true });
+    queue.length > 0
+      ? setValue('photoQueue', queue, { shouldDirty: true })
+      : unregister('photoQueue');
   // The system empties the cache directory in any case, so a failure needs no message.
   const deleteSource = ({ uri }: PickedPhoto): void =>
     void services.deletePickedPhoto(uri).catch(() => undefined);
@@ -89,7 +92,7 @@ export function usePhotoImport(): PhotoImport {
     surplus.forEach(deleteSource);
     if (queue.length > 0)
       setCaptureDate(queue.find((pick) => pick.captureDate)?.captureDate ?? null);
-    setValue('pickerRequestId', undefined);
+    unregister('pickerRequestId');
     setQueue(queue);
     await flushDraft();
     return { overLimitCount: surplus.length, ...(await copyQueue(queue, signal)) };
@@ -109,9 +112,11 @@ export function usePhotoImport(): PhotoImport {
       );
     });
     deferSave(
-      result.then((newProblems) => {
+      result.then(async (newProblems) => {
+        unregister('pickerRequestId');
+        // An editor that has closed must not write its draft again.
+        if (!controller.signal.aborted) await flushDraft();
         runningImport.current = null;
-        setValue('pickerRequestId', undefined);
         setProgress(null);
         setProblems(newProblems);
         // A waiting Save would close the editor before the user has seen the problem.
@@ -122,7 +127,7 @@ export function usePhotoImport(): PhotoImport {
 
   async function openPicker(source: PhotoSource): Promise<PickResult> {
     const requestId = services.createId();
-    setValue('pickerRequestId', requestId);
+    setValue('pickerRequestId', requestId, { shouldDirty: true });
     await flushDraft();
     await recordPickerRequest(services, requestId);
     return services.pickPhotos(source, getFreeCount());
