@@ -8,7 +8,6 @@ import type {
   PhotoServices,
   PickedPhoto,
 } from '@/lib/services/PhotoServices';
-import type { StorageServices } from '@/lib/services/StorageServices';
 
 import { drawScene, getNumberedScene } from '../fakes/photos/drawScene';
 
@@ -53,7 +52,7 @@ function BrowserDatePicker({ value, accentColor, onChange }: DatePickerProps): R
 }
 
 /** The library is the browser's file chooser, and the camera returns a drawn scene. */
-export function createPreviewPhotoServices(_storage: StorageServices): PhotoServices {
+export function createPreviewPhotoServices(): PhotoServices {
   let shotCount = 0;
   return {
     pickPhotos: async (source) =>

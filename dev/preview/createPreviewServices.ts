@@ -15,7 +15,7 @@ export async function createPreviewServices(): Promise<Services> {
     openSystemSettings: async () => undefined,
     setNativeAppearance: () => undefined,
     ...storageServices,
-    ...createPreviewPhotoServices(storageServices),
+    ...createPreviewPhotoServices(),
     ...createPreviewImageExportServices(),
     ...createReferenceServices(),
   };

@@ -6,7 +6,6 @@ import { TextInput } from 'react-native';
 
 import { limitSize, type Size } from '@/lib/photos/photoSize';
 import type { DatePickerProps, PhotoServices, PickedPhoto } from '@/lib/services/PhotoServices';
-import type { StorageServices } from '@/lib/services/StorageServices';
 
 import { createTemporaryDirectory } from './createTemporaryDirectory';
 
@@ -31,7 +30,7 @@ function TextDatePicker({ value, onChange }: DatePickerProps): ReactNode {
 }
 
 /** The user cancels every picker. */
-export function createTestPhotoServices(_storage: StorageServices): PhotoServices {
+export function createTestPhotoServices(): PhotoServices {
   return {
     pickPhotos: async () => [],
     takePendingPhotos: async () => [],

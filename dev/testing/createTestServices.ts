@@ -23,7 +23,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     playHaptic: () => undefined,
     openSystemSettings: async () => undefined,
     setNativeAppearance: () => undefined,
-    ...createTestPhotoServices(storageServices),
+    ...createTestPhotoServices(),
     ...createTestImageExportServices(),
     ...createTestReferenceServices(),
     ...storageServices,

@@ -7,6 +7,7 @@ import { LinkSection } from '@/components/detail/LinkSection';
 import { Prose } from '@/components/detail/Prose';
 import { TagLinks } from '@/components/detail/TagLinks';
 import { JournalSection } from '@/components/journal/JournalSection';
+import { LogEntryButtons } from '@/components/journal/LogEntryButtons';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRecordDetail, type RecordDetail } from '@/hooks/useRecordDetail';
 import { readCastleLinks, type CastleLinks } from '@/lib/database/queries/castleLinks';
@@ -37,6 +38,7 @@ function CastleContent({ record: castle, links }: RecordDetail<'castle', CastleL
         caption={describeRecord(summary, localization)}
         trailing={isCastleVisited(summary) && <VisitStamp castle={summary} />}
       />
+      <LogEntryButtons record={summary} variant="primary" />
       <VisitControls castle={castle} hasVisitEntries={links.visitCount > 0} />
       <Prose text={castle.summary} />
       <TagLinks tagIds={castle.tagIds} />
@@ -55,7 +57,7 @@ function CastleContent({ record: castle, links }: RecordDetail<'castle', CastleL
         links={links.battles.map((record) => ({ record }))}
       />
       <Prose title={t('records.memo')} text={castle.memo} />
-      <JournalSection record={summary} />
+      <JournalSection record={summary} hasLogButtons={false} />
     </>
   );
 }
