@@ -1,5 +1,8 @@
+import { createBundledSources } from '@/lib/reference/createBundledSources';
 import type { ReferenceServices } from '@/lib/services/ReferenceServices';
 
+import { createFakeNetwork } from '../fakes/createFakeNetwork';
+
 export function createTestReferenceServices(): ReferenceServices {
-  return {};
+  return { ...createBundledSources(), network: createFakeNetwork(true) };
 }

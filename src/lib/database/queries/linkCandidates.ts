@@ -1,0 +1,47 @@
+import { sql } from 'kysely';
+
+import type { RecordSummary } from '@/lib/domain/records/recordSummary';
+
+import type { Database } from '../driver';
+import { readSummaries } from '../repositories/records';
+import { listIds } from '../statements';
+
+export type LinkCandidate = RecordSummary & { fetchedFrom: string | null };
+
+interface CandidateFilter {
+  ids: string[];
+  /** Values of `fetchedFrom`. */
+  referenceIds: string[];
+  /** First lines of search keys, which hold the name. Only warlords and castles match them. */
+  nameKeys: string[];
+}
+
+/** Returns the records that match any part of the filter, the oldest first. */
+export async function readLinkCandidates(
+  database: Database,
+  { ids, referenceIds, nameKeys }: CandidateFilter,
+): Promise<LinkCandidate[]> {
+  const nameKey = sql<string>`substr(searchKey, 1, instr(searchKey || char(10), char(10)) - 1)`;
+  const namesakeIds = database
+    .selectFrom('records')
+    .select('id')
+    .where('kind', 'in', ['warlord', 'castle'])
+    .where(nameKey, 'in', listIds(nameKeys));
+  const rows = await database
+    .selectFrom('records')
+    .select(['id', 'kind', 'fetchedFrom'])
+    .where((builder) =>
+      builder.or([
+        builder('id', 'in', listIds(ids)),
+        builder('fetchedFrom', 'in', listIds(referenceIds)),
+        builder('id', 'in', namesakeIds),
+      ]),
+    )
+    .orderBy('createdAt')
+    .execute();
+  const sourceById = new Map(rows.map(({ id, fetchedFrom }) => [id, fetchedFrom]));
+  return (await readSummaries(database, rows)).map((summary) => ({
+    ...summary,
+    fetchedFrom: sourceById.get(summary.id) ?? null,
+  }));
+}
