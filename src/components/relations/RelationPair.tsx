@@ -44,9 +44,9 @@ export function RelationPair({ relation, warlords, onSwap }: RelationPairProps):
         <Text variant="name" numberOfLines={2} isCentered>
           {name}
         </Text>
-        <Text variant="caption" color="textSecondary" isCentered>
+        {isDirected && <Text variant="caption" color="textSecondary" isCentered>
           {describeRole(relation, id, t)}
-        </Text>
+        </Text>}
       </View>
     );
   };
@@ -73,7 +73,7 @@ export function RelationPair({ relation, warlords, onSwap }: RelationPairProps):
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: spacing.xs },
+  pair: { minHeight: 90, flexDirection: 'row', gap: spacing.xs },
   end: { flex: 1, alignItems: 'center', gap: 2 },
   middle: { alignItems: 'center' },
 });

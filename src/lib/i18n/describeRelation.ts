@@ -38,15 +38,21 @@ export function describeRelation(
   const periods = relation.periods.map(({ fromYear, toYear }) =>
     formatYearRange(fromYear, toYear, language),
   );
+  const { subtype } = relation;
+  const isDescent = subtype === 'biological' || subtype === 'adoptive';
+  const generation = relation.fromId === warlordId ? 'parent' : 'child';
   return joinCaption([
-    describeRole(relation, warlordId, t),
-    relation.subtype && t(`diagrams.subtypes.${relation.subtype}`),
+    isDescent ? t(`diagrams.descentRoles.${subtype}.${generation}`) : describeRole(relation, warlordId, t),
+    !isDescent && subtype && t(`diagrams.subtypes.${subtype}`),
     relation.label,
     periods.join(t('common.listSeparator')),
   ]);
 }
 
-/** The line under a node's name: the alias and the age in `year`, or else the lifespan. */
+/**
+ * The line under a node's name: the alias and the age in `year`, or else the lifespan. An alias
+ * that is part of the name, such as 信長, is not repeated.
+ */
 export function describeNode(
   warlord: WarlordSummary,
   year: number | null,
@@ -57,7 +63,7 @@ export function describeNode(
   }
   const aliasName = findAliasInUse(warlord, year)?.name ?? warlord.name;
   return joinCaption([
-    aliasName !== warlord.name && truncateText(aliasName, CAPTION_FONT_SIZE, MAX_ALIAS_WIDTH),
+    !warlord.name.includes(aliasName) && truncateText(aliasName, CAPTION_FONT_SIZE, MAX_ALIAS_WIDTH),
     formatAge(warlord, { year, approx: false }, t),
   ]);
 }

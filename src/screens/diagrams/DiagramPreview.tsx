@@ -14,15 +14,16 @@ import { getEdgeLabel } from '@/lib/i18n/describeRelation';
 import { spacing } from '@/theme';
 
 export const PREVIEW_HEIGHT = 200;
-const MIN_PREVIEW_SCALE = 0.34;
+const MIN_FIT_SCALE = 0.24;
+const CROP_SCALE = 0.45;
 
 /** Returns all of `sceneBounds`, or its middle if it is too large to recognise. */
 function getPreviewRegion(sceneBounds: Bounds, size: Size): Bounds {
   const camera = fitCamera(sceneBounds, { x: 0, y: 0, ...size });
-  if (camera.scale >= MIN_PREVIEW_SCALE) return getVisibleRegion(camera, size);
+  if (camera.scale >= MIN_FIT_SCALE) return getVisibleRegion(camera, size);
   return createBoundsAround(getCenter(sceneBounds), {
-    width: size.width / MIN_PREVIEW_SCALE,
-    height: size.height / MIN_PREVIEW_SCALE,
+    width: size.width / CROP_SCALE,
+    height: size.height / CROP_SCALE,
   });
 }
 

@@ -1,4 +1,5 @@
 import { collectReachable, groupBy } from './collections';
+import { countEdgeCrossings } from './countCrossings';
 import { tryExchange } from './exchangeBlocks';
 import {
   type Block,
@@ -57,10 +58,28 @@ function resolveInversions(layers: Layer[], siblingGroups: Vertex[][]): number {
   return inversionCount;
 }
 
+/** Moves the childless `block` to the other side of `sibling`, unless that adds a crossing. */
+function tryMove(layers: Layer[], block: Block, sibling: Block): boolean {
+  const layer = layers[block.rank] ?? [];
+  const edges = layer.flatMap(({ incoming }) => incoming);
+  const moveTo = (index: number): void => {
+    layer.splice(layer.indexOf(block), 1);
+    layer.splice(index, 0, block);
+    updatePositions(layer);
+  };
+  const startIndex = layer.indexOf(block);
+  const crossingCount = countEdgeCrossings(edges);
+  moveTo(layer.indexOf(sibling));
+  if (countEdgeCrossings(edges) <= crossingCount) return true;
+  moveTo(startIndex);
+  return false;
+}
+
 function exchangeSiblings(layers: Layer[], elder: Block, younger: Block): boolean {
   if (elder === younger) return false;
   const exchangeAlone = (): boolean => tryExchange(layers, [elder], [younger]);
-  if (elder.outgoing.length === 0 || younger.outgoing.length === 0) return exchangeAlone();
+  if (elder.outgoing.length === 0) return exchangeAlone() || tryMove(layers, elder, younger);
+  if (younger.outgoing.length === 0) return exchangeAlone() || tryMove(layers, younger, elder);
 
   const elderSubtree = collectReachable([elder], getChildBlocks);
   const youngerSubtree = collectReachable([younger], getChildBlocks);

@@ -1,6 +1,6 @@
 export const NODE_RADIUS = 28;
 /** Distance between the centres of neighbouring nodes that leaves room for a label. */
-export const NODE_SPACING = 170;
+export const NODE_SPACING = 180;
 
 /** Distance from the centre of a node to the top of its name. */
 export const NAME_OFFSET = 35;

@@ -57,6 +57,10 @@ export const en = {
   showFewer: 'Show fewer relatives',
   showMore: 'Show more relatives',
   roles: { lord: 'Lord', vassal: 'Vassal', parent: 'Parent', spouse: 'Spouse', child: 'Child' },
+  descentRoles: {
+ biological: { parent: 'Birth parent', child: 'Child by birth' },
+ adoptive: { parent: 'Adoptive parent', child: 'Adopted child' },
+ },
   addRelative: {
     parent: 'Add a parent of {{name}}',
     spouse: 'Add a spouse of {{name}}',
@@ -82,7 +86,7 @@ export const en = {
     alliance: 'Alliance',
     hostility: 'Hostility',
     parentChild: 'Parent and child',
-    spouse: 'Spouse',
+    spouse: 'Marriage',
     other: 'Other',
   },
   edgeLabels: {
@@ -162,8 +166,8 @@ export const ja: Translation<typeof en> = {
   addRelated: '関係のある{{count}}人を追加',
   removeNode: 'この図から外す',
   removeNodeCaption: '武将と関係はノートに残ります。',
-  hintConnect: '武将から武将へなぞると、関係を結べます。',
-  hintMove: '長押しすると、武将を動かせます。',
+  hintConnect: '武将から武将へなぞって結ぶ',
+  hintMove: '武将を長押しして動かす',
   hintDismiss: 'OK',
   year: '年',
   allYears: 'すべての年',
@@ -179,6 +183,10 @@ export const ja: Translation<typeof en> = {
   showFewer: '表示する範囲を狭める',
   showMore: '表示する範囲を広げる',
   roles: { lord: '主君', vassal: '家臣', parent: '親', spouse: '配偶者', child: '子' },
+  descentRoles: {
+ biological: { parent: '実親', child: '実子' },
+ adoptive: { parent: '養親', child: '養子' },
+ },
   addRelative: {
     parent: '{{name}}の親を追加',
     spouse: '{{name}}の配偶者を追加',
@@ -204,7 +212,7 @@ export const ja: Translation<typeof en> = {
     alliance: '同盟',
     hostility: '敵対',
     parentChild: '親子',
-    spouse: '夫婦',
+    spouse: '婚姻',
     other: 'その他',
   },
   edgeLabels: {
@@ -212,7 +220,7 @@ export const ja: Translation<typeof en> = {
     alliance: '同盟',
     hostility: '敵対',
     parentChild: '親子',
-    spouse: '夫婦',
+    spouse: '婚姻',
     other: 'その他',
   },
   subtypeLabel: '続柄',

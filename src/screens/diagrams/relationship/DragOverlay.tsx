@@ -24,9 +24,14 @@ interface DragProps {
   dragPoint: SharedValue<Point>;
 }
 
-/** `formatPath` is a worklet that returns path data in screen coordinates. */
-function LiveLine({ formatPath, color }: { formatPath: () => string; color: string }): ReactNode {
-  const animatedProps = useAnimatedProps(() => ({ d: formatPath() }));
+interface LiveLineProps extends DragProps {
+  /** A worklet that returns path data in screen coordinates. */
+  formatPath: (dragPoint: Point, camera: Camera) => string;
+  color: string;
+}
+
+function LiveLine({ camera, dragPoint, formatPath, color }: LiveLineProps): ReactNode {
+  const animatedProps = useAnimatedProps(() => ({ d: formatPath(dragPoint.get(), camera.get()) }));
   return (
     <View style={styles.overlay}>
       <Svg width="100%" height="100%">
@@ -47,11 +52,11 @@ export function ConnectionOverlay(
   props: DragProps & { positions: Point[]; sourceIndex: number },
 ): ReactNode {
   const { camera, dragPoint, positions, sourceIndex } = props;
-  const formatPath = (): string => {
+  const formatPath = (point: Point, current: Camera): string => {
     'worklet';
-    return formatConnectionPath(positions, sourceIndex, dragPoint.get(), camera.get());
+    return formatConnectionPath(positions, sourceIndex, point, current);
   };
-  return <LiveLine formatPath={formatPath} color={useColors().accent} />;
+  return <LiveLine camera={camera} dragPoint={dragPoint} formatPath={formatPath} color={useColors().accent} />;
 }
 
 /** The lifted node under the finger, with a line to each of its neighbours. */
@@ -59,9 +64,9 @@ export function MoveOverlay(
   props: DragProps & { node: SceneNode; neighbours: Point[] },
 ): ReactNode {
   const { camera, dragPoint, node, neighbours } = props;
-  const formatPath = (): string => {
+  const formatPath = (point: Point, current: Camera): string => {
     'worklet';
-    return formatMovePath(neighbours, dragPoint.get(), camera.get());
+    return formatMovePath(neighbours, point, current);
   };
   const nodeStyle = useAnimatedStyle(() => {
     const { x, y } = convertToScreen(camera.get(), dragPoint.get());
@@ -70,7 +75,7 @@ export function MoveOverlay(
   });
   return (
     <>
-      <LiveLine formatPath={formatPath} color={useColors().textSecondary} />
+      <LiveLine camera={camera} dragPoint={dragPoint} formatPath={formatPath} color={useColors().textSecondary} />
       <Animated.View style={[styles.lifted, nodeStyle]}>
         <SceneSvg region={createBoundsAround(node, LIFTED_SIZE)} size={LIFTED_SIZE}>
           <NodeShape node={node} isSelected />
