@@ -39,9 +39,14 @@ function generateTies(warlordIds: string[], seed: number): Relation[] {
     const [fromId, toId] = [warlordIds[fromIndex], warlordIds[fromIndex + 1 + pickIndex(20)]];
     if (!fromId || !toId) continue;
     const fromYear = 1500 + pickIndex(100);
-    const relation = buildRelation(TIE_KINDS[pickIndex(TIE_KINDS.length)] ?? 'other', fromId, toId, {
-      periods: [{ fromYear, toYear: fromYear + pickIndex(40) }],
-    });
+    const relation = buildRelation(
+      TIE_KINDS[pickIndex(TIE_KINDS.length)] ?? 'other',
+      fromId,
+      toId,
+      {
+        periods: [{ fromYear, toYear: fromYear + pickIndex(40) }],
+      },
+    );
     relationById.set(relation.id, relation);
   }
   return [...relationById.values()];

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 
 import { useLocalization } from '@/hooks/useLocalization';
@@ -7,7 +7,7 @@ import { LABEL_FONT_SIZE } from '@/lib/diagram/relationship/dimensions';
 import type { EdgeLabel, RelationshipScene } from '@/lib/diagram/relationship/types';
 import { isAlive, isInForce } from '@/lib/diagram/relationship/yearView';
 import { RELATION_KINDS, type RelationKind } from '@/lib/domain/relation';
-import { describeNode } from '@/lib/i18n/describeRelation';
+import { createNodeDescriber } from '@/lib/i18n/describeRelation';
 import { useColors } from '@/theme';
 import { relationStyles } from '@/theme/relationStyles';
 
@@ -53,7 +53,8 @@ interface RelationshipDrawingProps {
 
 export function RelationshipDrawing(props: RelationshipDrawingProps): ReactNode {
   const { scene, region, year = null, selectedId, hiddenId, isExport } = props;
-  const localization = useLocalization();
+  const { t, language } = useLocalization();
+  const describeNode = useMemo(() => createNodeDescriber({ t, language }), [t, language]);
   const nodes = selectIntersecting(scene.nodes, region).filter(
     ({ warlord }) => warlord.id !== hiddenId,
   );
@@ -83,7 +84,7 @@ export function RelationshipDrawing(props: RelationshipDrawingProps): ReactNode 
           key={node.warlord.id}
           node={node}
           hasText={hasText}
-          caption={hasText ? describeNode(node.warlord, year, localization) : ''}
+          caption={hasText ? describeNode(node.warlord, year) : ''}
           isDimmed={!isAlive(node.warlord, year)}
           isSelected={node.warlord.id === selectedId}
         />

@@ -44,9 +44,11 @@ export function RelationPair({ relation, warlords, onSwap }: RelationPairProps):
         <Text variant="name" numberOfLines={2} isCentered>
           {name}
         </Text>
-        {isDirected && <Text variant="caption" color="textSecondary" isCentered>
-          {describeRole(relation, id, t)}
-        </Text>}
+        {isDirected && (
+          <Text variant="caption" color="textSecondary" isCentered>
+            {describeRole(relation, id, t)}
+          </Text>
+        )}
       </View>
     );
   };

@@ -200,6 +200,20 @@ describe('birth order', () => {
     expect(sortIdsByX(positions, siblingIds)).toEqual(siblingIds);
   });
 
+  it('holds when an unrelated parent stands between two siblings', () => {
+    const input = createFamilyTreeInput(
+      [
+        ...createMarriages('younger', ['husband']),
+        ...createDescents(['father'], ['younger', 'elder']),
+        ...createDescents(['younger', 'husband'], ['daughter']),
+        ...createMarriages('daughter', ['sonInLaw']),
+        ...createDescents(['inLaw'], ['sonInLaw']),
+      ],
+      { elder: 1534, younger: 1547 },
+    );
+    expect(sortIdsByX(getPositions(input), ['younger', 'elder'])).toEqual(['elder', 'younger']);
+  });
+
   it('is dropped where it would add a crossing', () => {
     const input = createInputWithInLaw('second');
     expect(countStraightLineCrossings(layoutFamilyTree(input).nodes, input.relations)).toBe(0);

@@ -5,6 +5,7 @@ import { CAPTION_FONT_SIZE, MAX_ALIAS_WIDTH } from '@/lib/diagram/relationship/d
 import { findAliasInUse, isAlive } from '@/lib/diagram/relationship/yearView';
 import type { DiagramType } from '@/lib/domain/diagram';
 import { formatLifespan, formatYearRange } from '@/lib/domain/formatHistDate';
+import { getKazoeAge } from '@/lib/domain/histDate';
 import type { WarlordSummary } from '@/lib/domain/records/recordSummary';
 import { isDirectedKind, type Relation } from '@/lib/domain/relation';
 
@@ -42,7 +43,9 @@ export function describeRelation(
   const isDescent = subtype === 'biological' || subtype === 'adoptive';
   const generation = relation.fromId === warlordId ? 'parent' : 'child';
   return joinCaption([
-    isDescent ? t(`diagrams.descentRoles.${subtype}.${generation}`) : describeRole(relation, warlordId, t),
+    isDescent
+      ? t(`diagrams.descentRoles.${subtype}.${generation}`)
+      : describeRole(relation, warlordId, t),
     !isDescent && subtype && t(`diagrams.subtypes.${subtype}`),
     relation.label,
     periods.join(t('common.listSeparator')),
@@ -50,22 +53,34 @@ export function describeRelation(
 }
 
 /**
- * The line under a node's name: the alias and the age in `year`, or else the lifespan. An alias
- * that is part of the name, such as 信長, is not repeated.
+ * Returns a function for the line under a node's name: the alias and the age in `year`, or else
+ * the lifespan. An alias that is part of the name, such as 信長, is not repeated.
  */
-export function describeNode(
-  warlord: WarlordSummary,
-  year: number | null,
-  { t, language }: Localization,
-): string {
-  if (year === null || !isAlive(warlord, year)) {
-    return formatLifespan(warlord.birthDate, warlord.deathDate, language);
-  }
-  const aliasName = findAliasInUse(warlord, year)?.name ?? warlord.name;
-  return joinCaption([
-    !warlord.name.includes(aliasName) && truncateText(aliasName, CAPTION_FONT_SIZE, MAX_ALIAS_WIDTH),
-    formatAge(warlord, { year, approx: false }, t),
-  ]);
+export function createNodeDescriber({
+  t,
+  language,
+}: Localization): (warlord: WarlordSummary, year: number | null) => string {
+  // Translating the ages is most of the work of a slider step, and they repeat.
+  const ageTexts = new Map<string, string>();
+  const describeAge = (warlord: WarlordSummary, year: number): string => {
+    const age = getKazoeAge(warlord.birthDate, { year });
+    const key = `${age?.years} ${age?.approx}`;
+    const text = ageTexts.get(key) ?? formatAge(warlord, { year, approx: false }, t);
+    ageTexts.set(key, text);
+    return text;
+  };
+
+  return (warlord, year) => {
+    if (year === null || !isAlive(warlord, year)) {
+      return formatLifespan(warlord.birthDate, warlord.deathDate, language);
+    }
+    const aliasName = findAliasInUse(warlord, year)?.name ?? warlord.name;
+    const isOtherName = !warlord.name.includes(aliasName);
+    return joinCaption([
+      isOtherName && truncateText(aliasName, CAPTION_FONT_SIZE, MAX_ALIAS_WIDTH),
+      describeAge(warlord, year),
+    ]);
+  };
 }
 
 export function describeCanvas(type: DiagramType, count: number, t: TFunction): string {

@@ -61,15 +61,18 @@ function resolveInversions(layers: Layer[], siblingGroups: Vertex[][]): number {
 /** Moves the childless `block` to the other side of `sibling`, unless that adds a crossing. */
 function tryMove(layers: Layer[], block: Block, sibling: Block): boolean {
   const layer = layers[block.rank] ?? [];
-  const edges = layer.flatMap(({ incoming }) => incoming);
   const moveTo = (index: number): void => {
     layer.splice(layer.indexOf(block), 1);
     layer.splice(index, 0, block);
     updatePositions(layer);
   };
   const startIndex = layer.indexOf(block);
+  const endIndex = layer.indexOf(sibling);
+  const edges = layer
+    .slice(Math.min(startIndex, endIndex), Math.max(startIndex, endIndex) + 1)
+    .flatMap(({ incoming }) => incoming);
   const crossingCount = countEdgeCrossings(edges);
-  moveTo(layer.indexOf(sibling));
+  moveTo(endIndex);
   if (countEdgeCrossings(edges) <= crossingCount) return true;
   moveTo(startIndex);
   return false;
@@ -78,6 +81,7 @@ function tryMove(layers: Layer[], block: Block, sibling: Block): boolean {
 function exchangeSiblings(layers: Layer[], elder: Block, younger: Block): boolean {
   if (elder === younger) return false;
   const exchangeAlone = (): boolean => tryExchange(layers, [elder], [younger]);
+  if (elder.outgoing.length + younger.outgoing.length === 0) return exchangeAlone();
   if (elder.outgoing.length === 0) return exchangeAlone() || tryMove(layers, elder, younger);
   if (younger.outgoing.length === 0) return exchangeAlone() || tryMove(layers, younger, elder);
 

@@ -58,9 +58,9 @@ export const en = {
   showMore: 'Show more relatives',
   roles: { lord: 'Lord', vassal: 'Vassal', parent: 'Parent', spouse: 'Spouse', child: 'Child' },
   descentRoles: {
- biological: { parent: 'Birth parent', child: 'Child by birth' },
- adoptive: { parent: 'Adoptive parent', child: 'Adopted child' },
- },
+    biological: { parent: 'Birth parent', child: 'Child by birth' },
+    adoptive: { parent: 'Adoptive parent', child: 'Adopted child' },
+  },
   addRelative: {
     parent: 'Add a parent of {{name}}',
     spouse: 'Add a spouse of {{name}}',
@@ -184,9 +184,9 @@ export const ja: Translation<typeof en> = {
   showMore: '表示する範囲を広げる',
   roles: { lord: '主君', vassal: '家臣', parent: '親', spouse: '配偶者', child: '子' },
   descentRoles: {
- biological: { parent: '実親', child: '実子' },
- adoptive: { parent: '養親', child: '養子' },
- },
+    biological: { parent: '実親', child: '実子' },
+    adoptive: { parent: '養親', child: '養子' },
+  },
   addRelative: {
     parent: '{{name}}の親を追加',
     spouse: '{{name}}の配偶者を追加',

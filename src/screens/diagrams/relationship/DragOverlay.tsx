@@ -56,7 +56,14 @@ export function ConnectionOverlay(
     'worklet';
     return formatConnectionPath(positions, sourceIndex, point, current);
   };
-  return <LiveLine camera={camera} dragPoint={dragPoint} formatPath={formatPath} color={useColors().accent} />;
+  return (
+    <LiveLine
+      camera={camera}
+      dragPoint={dragPoint}
+      formatPath={formatPath}
+      color={useColors().accent}
+    />
+  );
 }
 
 /** The lifted node under the finger, with a line to each of its neighbours. */
@@ -75,7 +82,12 @@ export function MoveOverlay(
   });
   return (
     <>
-      <LiveLine camera={camera} dragPoint={dragPoint} formatPath={formatPath} color={useColors().textSecondary} />
+      <LiveLine
+        camera={camera}
+        dragPoint={dragPoint}
+        formatPath={formatPath}
+        color={useColors().textSecondary}
+      />
       <Animated.View style={[styles.lifted, nodeStyle]}>
         <SceneSvg region={createBoundsAround(node, LIFTED_SIZE)} size={LIFTED_SIZE}>
           <NodeShape node={node} isSelected />
