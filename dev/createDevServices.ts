@@ -8,6 +8,7 @@ import { applyReferenceOptions } from './options/applyReferenceOptions';
 import { applyStorageOptions } from './options/applyStorageOptions';
 import { seedNotebook } from './options/seedNotebook';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { keepHiddenScreensLaidOut } from './preview/keepHiddenScreensLaidOut';
 
 /** The browser preview takes options from its URL, and a phone from EXPO_PUBLIC_DEV_OPTIONS. */
 function readDevOptions(): URLSearchParams {
@@ -16,7 +17,10 @@ function readDevOptions(): URLSearchParams {
 }
 
 async function createBaseServices(): Promise<Services> {
-  if (Platform.OS === 'web') return createPreviewServices();
+  if (Platform.OS === 'web') {
+    keepHiddenScreensLaidOut();
+    return createPreviewServices();
+  }
   // Some native packages throw when a browser imports them.
   const { createDeviceServices } = await import('@/lib/platform/createDeviceServices');
   return createDeviceServices();
