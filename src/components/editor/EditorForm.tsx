@@ -13,6 +13,7 @@ import { isDiskFullError } from '@/lib/database/isDiskFullError';
 import type { ResumableDraft } from '@/lib/database/repositories/drafts';
 import { recordDefinitions } from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
+import { RelationError } from '@/lib/domain/relation';
 import { spacing } from '@/theme';
 
 import { Button } from '../Button';
@@ -24,6 +25,21 @@ import { useErrorScroll } from './useErrorScroll';
 
 /** Keeps a field's error or options in view above the keyboard. */
 const KEYBOARD_CLEARANCE = 72;
+
+function SaveErrorNotice({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
+  const { t } = useLocalization();
+  if (error instanceof RelationError) {
+    return <Notice isError message={t('fetch.cycleSaveError')} style={styles.saveError} />;
+  }
+  return (
+    <Notice
+      isError
+      message={t(isDiskFullError(error) ? 'common.diskFull' : 'editor.saveError')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+      style={styles.saveError}
+    />
+  );
+}
 
 interface EditorFormProps<Kind extends RecordKind> {
   seed: EditorSeed<Kind>;
@@ -68,14 +84,7 @@ export function EditorForm<Kind extends RecordKind>({
           />
         }
       />
-      {editor.saveError && (
-        <Notice
-          isError
-          message={t(isDiskFullError(editor.saveError) ? 'common.diskFull' : 'editor.saveError')}
-          action={{ label: t('common.retry'), onPress: submitForm }}
-          style={styles.saveError}
-        />
-      )}
+      {editor.saveError && <SaveErrorNotice error={editor.saveError} onRetry={submitForm} />}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={KEYBOARD_CLEARANCE}
