@@ -5,7 +5,7 @@ type Context = OffscreenCanvasRenderingContext2D;
 
 const WIDTH = 800;
 const HEIGHT = 600;
-const PIXELS_PER_UNIT = 2;
+const PIXELS_PER_UNIT = 1.5;
 const RIDGE_COUNT = 5;
 
 // prettier-ignore
@@ -79,6 +79,27 @@ function drawRidges(context: Context, { hill, haze }: Palette, random: () => num
   }
 }
 
+/** A crown of three layers of leaves, each higher and lighter than the one before. */
+function drawTree(
+  context: Context,
+  {
+    x,
+    y,
+    radius,
+    color,
+    shade,
+  }: { x: number; y: number; radius: number; color: string; shade: string },
+  random: () => number,
+): void {
+  for (let layer = 0; layer < 3; layer++) {
+    context.fillStyle = `color-mix(in srgb, ${color} ${60 + layer * 20}%, ${shade})`;
+    for (let leafIndex = 0; leafIndex < 12; leafIndex++) {
+      const leafX = x + (random() * 2 - 1) * (radius - layer * 4);
+      fillCircle(context, leafX, y + 8 - layer * 8 + random() * 9, 2.5 + random() * 4);
+    }
+  }
+}
+
 function drawFoliage(
   context: Context,
   { leaves, hill }: Palette,
@@ -90,15 +111,11 @@ function drawFoliage(
   context.fillStyle = hill;
   context.fill(ground);
   for (let depth = 0; depth < 220; depth += 20) {
-    for (let treeX = -random() * 30; treeX < WIDTH + 30; treeX += 22 + random() * 26) {
-      const treeY = getTop(treeX) + depth + random() * 16;
-      const color = leaves[Math.floor(random() * leaves.length)];
-      for (let leafIndex = 0; leafIndex < 46; leafIndex++) {
-        const [angle, distance] = [random() * 2 * Math.PI, Math.sqrt(random()) * (20 + depth / 12)];
-        const offsetY = Math.sin(angle) * distance * 0.7;
-        context.fillStyle = `color-mix(in srgb, ${color} ${Math.min(100, 82 - offsetY * 1.6)}%, ${hill})`;
-        fillCircle(context, treeX + Math.cos(angle) * distance, treeY + offsetY, 2 + random() * 4);
-      }
+    for (let x = -random() * 30; x < WIDTH + 30; x += 22 + random() * 26) {
+      const y = getTop(x) + depth + random() * 16;
+      const color = leaves[Math.floor(random() * leaves.length)] ?? hill;
+      if (y < HEIGHT + 20)
+        drawTree(context, { x, y, radius: 20 + depth / 12, color, shade: hill }, random);
     }
   }
 }

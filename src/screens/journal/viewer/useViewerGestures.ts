@@ -55,6 +55,7 @@ export function useViewerGestures(options: ViewerOptions): ViewerGestures {
   const zoom = useSharedValue(NO_ZOOM);
   const pagesX = useSharedValue(-index * pageWidth);
   const pagesY = useSharedValue(0);
+  const touchOrigin = useSharedValue<Point>({ x: 0, y: 0 });
   const dragMode = useSharedValue<'move' | 'page' | 'dismiss'>('page');
 
   useEffect(() => {
@@ -71,18 +72,27 @@ export function useViewerGestures(options: ViewerOptions): ViewerGestures {
     return clampOffset(nextZoom, fittedSize, viewport);
   };
 
-  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
-    const current = zoom.get();
-    zoom.set(
-      clampZoom(scaleAround(current, toCentered(focalX, focalY), current.scale * scaleChange)),
-    );
-  });
+  const pinch = Gesture.Pinch()
+    .onStart(() => {
+      // The first finger may have started to page or to close.
+      dragMode.set('move');
+      pagesX.set(withTiming(-index * pageWidth, SETTLE));
+      pagesY.set(withTiming(0, SETTLE));
+    })
+    .onChange(({ focalX, focalY, scaleChange }) => {
+      const current = zoom.get();
+      zoom.set(
+        clampZoom(scaleAround(current, toCentered(focalX, focalY), current.scale * scaleChange)),
+      );
+    });
 
   const drag = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ numberOfPointers, velocityX, velocityY }) => {
+    .onBegin(({ x, y }) => touchOrigin.set({ x, y }))
+    .onStart(({ numberOfPointers, x, y }) => {
+      const origin = touchOrigin.get();
       if (zoom.get().scale > 1 || numberOfPointers > 1) dragMode.set('move');
-      else dragMode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'dismiss' : 'page');
+      else dragMode.set(Math.abs(y - origin.y) > Math.abs(x - origin.x) ? 'dismiss' : 'page');
     })
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();
