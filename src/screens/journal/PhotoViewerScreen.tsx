@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useLocalization } from '@/hooks/useLocalization';
 import type { JournalEntry } from '@/lib/domain/records/journalEntry';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { ColorSchemeContext, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { ColorSchemeContext, spacing } from '@/theme';
 
 import { useEntryDetail } from './useEntryDetail';
 import { PhotoActions } from './viewer/PhotoActions';
@@ -46,20 +46,20 @@ function PhotoViewer({ entry, initialIndex, onClose }: PhotoViewerProps): ReactN
           <View style={[styles.topBar, { paddingTop: insets.top }]}>
             <IconButton glyph={X} label={t('common.close')} size={24} onPress={onClose} />
             <View style={styles.titles}>
-              <Text variant="name" role="heading" numberOfLines={1} isCentered>
+              <Text variant="name" role="heading" numberOfLines={1}>
                 {entry.title}
               </Text>
-              <Text variant="footnote" color="textSecondary" aria-live="polite" isCentered>
+              <Text variant="footnote" color="textSecondary" aria-live="polite">
                 {t('journal.photos.position', { number: index + 1, total: photos.length })}
               </Text>
             </View>
-          </View>
-          <View style={[styles.bottomBar, { paddingBottom: insets.bottom + spacing.md }]}>
-            {photos.length > 1 && (
-              <ThumbnailStrip photos={photos} index={index} onSelect={setIndex} />
-            )}
             {photo && <PhotoActions photo={photo} />}
           </View>
+          {photos.length > 1 && (
+            <View style={[styles.bottomBar, { paddingBottom: insets.bottom + spacing.md }]}>
+              <ThumbnailStrip photos={photos} index={index} onSelect={setIndex} />
+            </View>
+          )}
         </>
       )}
     </>
@@ -98,11 +98,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     backgroundColor: BAR_COLOR,
   },
-  titles: { flex: 1, marginRight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm },
-  bottomBar: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    backgroundColor: BAR_COLOR,
-  },
+  titles: { flex: 1, padding: spacing.sm },
+  bottomBar: { paddingTop: spacing.md, backgroundColor: BAR_COLOR },
 });

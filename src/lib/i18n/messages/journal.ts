@@ -40,6 +40,7 @@ export const en = {
     stop: 'Stop',
     captureDate: 'Taken on {{date}}',
     useCaptureDate: 'Use this date',
+    incomplete: 'Not every photo was added.',
     overLimit: 'An entry holds up to 10 photos, so the last {{count}} were not added.',
     overLimit_one: 'An entry holds up to 10 photos, so the last one was not added.',
     unreadable: '{{count}} photos could not be read and were not added.',
@@ -82,7 +83,7 @@ export const ja: Translation<typeof en> = {
   body: '本文',
   bodyPlaceholder: '見たこと、心に残ったこと',
   histDate: '歴史上の日付',
-  histDateHint: '入力すると、この記録が年表に載ります（任意）。',
+  histDateHint: '任意。入力すると年表に載ります。',
   links: '関連する項目',
   addLinks: '関連する項目を追加',
   photos: {
@@ -91,7 +92,7 @@ export const ja: Translation<typeof en> = {
     position: '写真 {{number}}/{{total}}',
     missing: '写真が見つかりません',
     sources: { camera: '撮影する', library: '写真を選ぶ' },
-    hint: 'タップでメニュー、長押しで並べ替えができます。',
+    hint: 'タップでメニュー、長押しで並べ替え',
     cover: '表紙',
     makeCover: '表紙にする',
     moveEarlier: '前へ移動',
@@ -102,6 +103,7 @@ export const ja: Translation<typeof en> = {
     stop: '中止',
     captureDate: '撮影日は{{date}}です',
     useCaptureDate: 'この日付にする',
+    incomplete: '追加できなかった写真があります。',
     overLimit: '写真は10枚までのため、残りの{{count}}枚は追加していません。',
     unreadable: '{{count}}枚の写真を読み込めず、追加できませんでした。',
     diskFull:

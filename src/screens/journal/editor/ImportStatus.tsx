@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useToast } from '@/hooks/useToast';
 import { CONTROL_HEIGHT, spacing } from '@/theme';
 
 import type { ImportProblems, ImportProgress } from './usePhotoImport';
@@ -43,6 +44,13 @@ interface ImportNoticesProps {
 export function ImportNotices({ problems, onRetry }: ImportNoticesProps): ReactNode {
   const { t } = useLocalization();
   const { pickerFailure, overLimitCount = 0, unreadableCount = 0, diskFullCount = 0 } = problems;
+  const showToast = useToast();
+  const isIncomplete = overLimitCount + unreadableCount + diskFullCount > 0;
+  // The user may have scrolled away from the notices during the import.
+  useEffect(() => {
+    if (isIncomplete) showToast({ message: t('journal.photos.incomplete') });
+  }, [isIncomplete, showToast, t]);
+
   return (
     <>
       {pickerFailure && (

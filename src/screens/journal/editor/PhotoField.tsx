@@ -72,6 +72,7 @@ export function PhotoField(): ReactNode {
 
   return (
     <FieldFrame label={joinCaption([t('journal.photos.title'), countText])}>
+      <ImportNotices problems={problems} onRetry={photoImport.resumeImport} />
       {photos.length > 0 && (
         <>
           <PhotoGrid photos={photos} onMove={movePhoto} onSelect={setSelectedIndex} />
@@ -87,7 +88,6 @@ export function PhotoField(): ReactNode {
           {renderSourceButton('library', Images)}
         </ButtonRow>
       )}
-      <ImportNotices problems={problems} onRetry={photoImport.resumeImport} />
       {captureDate !== null && photos.length > 0 && <CaptureDateOffer captureDate={captureDate} />}
       {selectedIndex !== null && (
         <PhotoActionSheet

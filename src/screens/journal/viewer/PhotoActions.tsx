@@ -3,8 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { IconButton } from '@/components/IconButton';
 import { PermissionDeniedSheet } from '@/components/sheets/PermissionDeniedSheet';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
@@ -36,22 +35,18 @@ export function PhotoActions({ photo }: { photo: Photo }): ReactNode {
 
   return (
     <>
-      <ButtonRow>
-        <Button
-          label={t('journal.viewer.share')}
-          glyph={Share}
-          variant="neutral"
-          disabled={sharing.isPending}
-          onPress={() => sharing.mutate()}
-        />
-        <Button
-          label={t('journal.viewer.save')}
-          glyph={Download}
-          variant="neutral"
-          disabled={saving.isPending}
-          onPress={() => saving.mutate()}
-        />
-      </ButtonRow>
+      <IconButton
+        label={t('journal.viewer.share')}
+        glyph={Share}
+        disabled={sharing.isPending}
+        onPress={() => sharing.mutate()}
+      />
+      <IconButton
+        label={t('journal.viewer.save')}
+        glyph={Download}
+        disabled={saving.isPending}
+        onPress={() => saving.mutate()}
+      />
       {saving.data === 'permissionDenied' && (
         <PermissionDeniedSheet
           title={t('journal.photos.deniedTitles.library')}

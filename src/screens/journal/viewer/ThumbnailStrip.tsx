@@ -31,7 +31,6 @@ export function ThumbnailStrip({ photos, index, onSelect }: ThumbnailStripProps)
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
       contentContainerStyle={styles.content}
     >
       {photos.map(({ thumbnailFileName }, photoIndex) => (
@@ -54,7 +53,6 @@ export function ThumbnailStrip({ photos, index, onSelect }: ThumbnailStripProps)
 }
 
 const useStyles = createStyles((colors) => ({
-  strip: { marginHorizontal: -spacing.lg },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
   tile: {
     width: TILE_SIZE,
