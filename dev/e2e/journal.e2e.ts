@@ -73,6 +73,7 @@ test('a long press and a drag reorder the photos', async () => {
   await tap(page, 'Edit');
   const [first, third] = [1, 3].map((number) => getPhotoButton(page, number, 4));
   await page.getByText('Hold and drag to reorder').waitFor();
+  await third.click({ trial: true });
   const draggedUri = await first.locator('img').getAttribute('src');
   await longPressAndDrag(page, await getCenter(first), await getCenter(third));
   await saveEntry(page);
