@@ -5,6 +5,7 @@ import { writeNotebook } from '@/lib/database/repositories/notebook';
 import type { Notebook } from '@/lib/domain/notebook';
 import type { Services } from '@/lib/services/Services';
 
+import { createLongContentNotebook } from '../fakes/createLongContentNotebook';
 import { generateNotebook } from '../fakes/generateNotebook';
 import { addSamplePhotos, addThumbnails } from '../fakes/photos/addSamplePhotos';
 import { createSampleNotebook } from '../fakes/sample/createSampleNotebook';
@@ -12,6 +13,7 @@ import { createSampleNotebook } from '../fakes/sample/createSampleNotebook';
 const DEFAULT_WARLORD_COUNT = 10_000;
 
 async function createSeed(services: Services, options: URLSearchParams): Promise<Notebook> {
+  if (options.get('notebook') === 'long') return createLongContentNotebook();
   const isLarge = options.get('notebook') === 'large';
   const notebook = isLarge
     ? generateNotebook(Number(options.get('size') ?? DEFAULT_WARLORD_COUNT))
@@ -26,7 +28,7 @@ async function createSeed(services: Services, options: URLSearchParams): Promise
   return { ...notebook, records: { ...notebook.records, journalEntry } };
 }
 
-/** `notebook=sample`, or `notebook=large` with `size` warlords, fills a notebook that is empty. */
+/** `notebook=sample`, `long`, or `large` with `size` warlords, fills a notebook that is empty. */
 export async function seedNotebook(services: Services, options: URLSearchParams): Promise<void> {
   if (!options.has('notebook')) return;
 
