@@ -18,6 +18,9 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; content: C
   plainDestructive: { content: 'error' },
 };
 
+/** Compact buttons share one line with a title. */
+const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export interface ButtonProps extends TouchableProps {
   label: string;
   variant?: ButtonVariant;
@@ -47,7 +50,13 @@ export function Button({
       ]}
     >
       {glyph && <Icon glyph={glyph} color={content} size={18} />}
-      <Text variant="bodyStrong" color={content} isCentered style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormContext, type FieldPath, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useField, type FieldProps } from '@/hooks/editor/useField';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -16,6 +16,8 @@ import { FieldFrame } from './FieldFrame';
 import { Input } from './Input';
 
 const BLANK_DATE: DateInput = { year: '' };
+const MIN_YEAR_WIDTH = 124;
+const MIN_PART_WIDTH = 72;
 
 /** A historical date. A whole date that is typed or pasted into the year fills the other parts. */
 export function DateField<Values extends FieldValues>({
@@ -23,6 +25,7 @@ export function DateField<Values extends FieldValues>({
   ...fieldProps
 }: FieldProps<Values, FieldPath<Values>> & { label: string }): ReactNode {
   const { t } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const { trigger } = useFormContext<Values>();
   const { value, setValue, errorText, isFetched } = useField<
     Values,
@@ -59,7 +62,7 @@ export function DateField<Values extends FieldValues>({
       onBlur={() => void trigger(fieldProps.name)}
       isInvalid={errorText !== undefined && Boolean(shownInput[part])}
       isFetched={isFetched}
-      style={styles.part}
+      style={{ flexGrow: 1, flexBasis: MIN_PART_WIDTH * fontScale }}
     />
   );
 
@@ -76,7 +79,7 @@ export function DateField<Values extends FieldValues>({
           onBlur={finishYear}
           isInvalid={errorText !== undefined}
           isFetched={isFetched}
-          style={styles.year}
+          style={{ flexGrow: 5, flexShrink: 1, flexBasis: MIN_YEAR_WIDTH * fontScale }}
         />
         {renderPart('month')}
         {renderPart('day')}
@@ -96,6 +99,4 @@ export function DateField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  year: { flexGrow: 5, flexBasis: 124 },
-  part: { flexGrow: 1, flexBasis: 72 },
 });

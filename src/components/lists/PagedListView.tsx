@@ -23,6 +23,7 @@ const VIEWABILITY = { minimumViewTime: 0 };
 const NO_POSITION_ANCHOR = { disabled: true };
 
 export interface PagedListHandle {
+  scrollToTop: () => void;
   scrollToSection: (sectionIndex: number) => void;
 }
 
@@ -103,6 +104,7 @@ export function PagedListView<Row>({
   );
 
   useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current?.scrollToTop({ animated: true }),
     scrollToSection: (sectionIndex) =>
       void listRef.current?.scrollToIndex({ index: sectionOffsets[sectionIndex] ?? 0 }),
   }));

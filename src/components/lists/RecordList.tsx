@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,6 +49,7 @@ export function RecordList<Row>(props: RecordListProps<Row>): ReactNode {
   const { t } = useLocalization();
   const { openEditor } = useRecordNavigation();
   const listRef = useRef<PagedListHandle>(null);
+  useScrollToTop(listRef);
   const { text, debouncedText, setText } = useSearchText();
   const { data: hasRecords = true } = useHasRecords(kind);
   const query = usePagedList(props.createSource(debouncedText));

@@ -14,7 +14,7 @@ const notebook = createNotebook({
     buildRecord('warlord', '安土太郎', { kana: 'やすど' }),
   ],
   castle: [buildRecord('castle', '安土城')],
-  battle: [buildRecord('battle', '山崎の戦い', { summary: '安土から出陣した。' })],
+  battle: [buildRecord('battle', '山崎の戦い', { summary: '安土の城から出陣した。' })],
   work: [buildRecord('work', '火天の城', { impressions: '安土の築城が面白い。' })],
   journalEntry: [buildRecord('journalEntry', '秋の旅', { body: '朝から安土へ。' })],
 });
@@ -63,3 +63,10 @@ test.each(['Places & Events', 'Diagrams', 'Journal', 'Timeline'])(
     expect(await screen.findByText('Search your whole notebook')).toBeVisible();
   },
 );
+
+test('global search lists a type with a name match before types with matches in texts only', async () => {
+  await searchEverything('城');
+
+  const headings = (await screen.findAllByRole('heading')).map((heading) => heading.props.children);
+  expect(headings).toEqual(['Castles · 1', 'Works · 1', 'Battles · 1']);
+});

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +30,7 @@ function renderYearHeader({ key }: ListSection): ReactNode {
 
 function Chronicle({ list }: { list: PagedList<TimelineItem> }): ReactNode {
   const listRef = useRef<PagedListHandle>(null);
+  useScrollToTop(listRef);
   const [topSectionIndex, setTopSectionIndex] = useState(0);
   const { years, bins, lastRowIndexes } = useMemo(() => {
     const years = list.sections.map(({ key, rowCount }) => ({

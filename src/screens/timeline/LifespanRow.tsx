@@ -37,7 +37,7 @@ export function LifespanRow({
           <Text variant="name" numberOfLines={1} style={styles.name}>
             {warlord.name}
           </Text>
-          <Text variant="footnote" color="textSecondary">
+          <Text variant="footnote" color="textSecondary" style={styles.years}>
             {formatLifespan(birthDate, deathDate, language)}
           </Text>
         </View>
@@ -72,6 +72,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.background,
   },
   name: { flexShrink: 1 },
+  years: { flexShrink: 0 },
   // The outline keeps the clan colours visible on the dark background.
   bar: {
     borderWidth: StyleSheet.hairlineWidth,

@@ -20,7 +20,7 @@ export type CastleFilter = (typeof CASTLE_FILTERS)[number];
  * - `reading`: the index label (あ, か, A, #)
  * - `date`: the decade (1530), or UNDATED_SECTION_KEY
  * - `newest`: the month of the visit date (202611)
- * - `kind`: the record kind; within it, name matches come first
+ * - `kind`: the record kind; kinds with a name match come first, as do those matches within a kind
  */
 export type RecordOrder = 'reading' | 'date' | 'newest' | 'kind';
 
@@ -38,19 +38,18 @@ export interface RecordListQuery<Kind extends RecordKind> {
   linkedRecordId?: string;
 }
 
+interface Ordering {
+  sectionKey: RawBuilder<unknown>;
+  sections: RawBuilder<unknown>;
+  rows: RawBuilder<unknown>;
+}
+
 export const UNDATED_SECTION_KEY = String(Math.floor(UNDATED_KEY / 100_000) * 10);
 
 const kindRank = sql`case kind ${sql.join(
   RECORD_KINDS.map((kind, index) => sql`when ${sql.lit(kind)} then ${sql.lit(index)}`),
   sql` `,
 )} end`;
-
-const SECTIONS: Record<RecordOrder, { key: RawBuilder<unknown>; order: RawBuilder<unknown> }> = {
-  reading: { key: sql`indexLabel`, order: sql`min(sortKey)` },
-  date: { key: sql`dateKey / 100000 * 10`, order: sql`min(dateKey)` },
-  newest: { key: sql`dateKey / 100`, order: sql`min(dateKey) desc` },
-  kind: { key: sql`kind`, order: kindRank },
-};
 
 const isCastleVisited = sql`(isMarkedVisited or ${castleVisitCount} > 0)`;
 
@@ -69,16 +68,33 @@ function matchTerms(terms: string[], isFullText: boolean): RawBuilder<SqlBool> {
   return sql<SqlBool>`(${sql.join([sql`1`, ...conditions], sql` and `)})`;
 }
 
-function getRowOrder(order: RecordOrder, terms: string[]): RawBuilder<unknown> {
+function getOrdering(order: RecordOrder, terms: string[]): Ordering {
   switch (order) {
     case 'reading':
-      return sql`sortKey, id`;
+      return { sectionKey: sql`indexLabel`, sections: sql`min(sortKey)`, rows: sql`sortKey, id` };
     case 'date':
-      return sql`dateKey, sortKey, id`;
+      return {
+        sectionKey: sql`dateKey / 100000 * 10`,
+        sections: sql`min(dateKey)`,
+        rows: sql`dateKey, sortKey, id`,
+      };
     case 'newest':
-      return sql`dateKey desc, createdAt desc, id`;
-    case 'kind':
-      return sql`${kindRank}, not ${matchTerms(terms, false)}, sortKey, id`;
+      return {
+        sectionKey: sql`dateKey / 100`,
+        sections: sql`min(dateKey) desc`,
+        rows: sql`dateKey desc, createdAt desc, id`,
+      };
+    case 'kind': {
+      const isNameMatch = matchTerms(terms, false);
+      const hasNameMatch = sql`exists (select 1 from records where kind = kinds.value and ${isNameMatch})`;
+      const matchedKinds = sql`(select value from json_each(${JSON.stringify(RECORD_KINDS)}) as kinds where ${hasNameMatch})`;
+      const sections = sql`kind not in ${matchedKinds}, ${kindRank}`;
+      return {
+        sectionKey: sql`kind`,
+        sections,
+        rows: sql`${sections}, not ${isNameMatch}, sortKey, id`,
+      };
+    }
   }
 }
 
@@ -106,20 +122,20 @@ export function createRecordListSource<Kind extends RecordKind = RecordKind>(
   query: RecordListQuery<Kind>,
 ): ListSource<SummaryByKind[Kind]> {
   const terms = parseSearchQuery(query.searchText ?? '');
-  const section = SECTIONS[query.order];
+  const ordering = getOrdering(query.order, terms);
   return {
     key: ['records', query],
     readSections: (database) =>
       selectRecords(database, query, terms)
-        .select(sql<string>`cast(${section.key} as text)`.as('key'))
+        .select(sql<string>`cast(${ordering.sectionKey} as text)`.as('key'))
         .select(sql<number>`count(*)`.as('rowCount'))
-        .groupBy(section.key)
-        .orderBy(section.order)
+        .groupBy(ordering.sectionKey)
+        .orderBy(ordering.sections)
         .execute(),
     readRows: async (database, { offset, limit }) => {
       const links = await selectRecords(database, query, terms)
         .select(['id', 'kind'])
-        .orderBy(getRowOrder(query.order, terms))
+        .orderBy(ordering.rows)
         .limit(limit)
         .offset(offset)
         .$castTo<{ id: string; kind: Kind }>()

@@ -10,7 +10,7 @@ export const en = {
     journalEntry: 'Journal',
   },
   searchPlaceholders: {
-    warlord: 'Name, reading or alias',
+    warlord: 'Name, kana, alias',
     castle: 'Name, reading or location',
     battle: 'Name, reading or place',
     event: 'Title or reading',

@@ -7,7 +7,6 @@ import { LinkSection } from '@/components/detail/LinkSection';
 import { Prose } from '@/components/detail/Prose';
 import { TagLinks } from '@/components/detail/TagLinks';
 import { JournalSection } from '@/components/journal/JournalSection';
-import { LogEntryButtons } from '@/components/journal/LogEntryButtons';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRecordDetail, type RecordDetail } from '@/hooks/useRecordDetail';
 import { readCastleLinks, type CastleLinks } from '@/lib/database/queries/castleLinks';
@@ -38,8 +37,7 @@ function CastleContent({ record: castle, links }: RecordDetail<'castle', CastleL
         caption={describeRecord(summary, localization)}
         trailing={isCastleVisited(summary) && <VisitStamp castle={summary} />}
       />
-      <LogEntryButtons record={summary} variant="primary" />
-      <VisitControls castle={castle} hasVisitEntries={links.visitCount > 0} />
+      <VisitControls castle={summary} />
       <Prose text={castle.summary} />
       <TagLinks tagIds={castle.tagIds} />
       <FactList

@@ -6,18 +6,14 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { LogEntryButtons } from '@/components/journal/LogEntryButtons';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useServices } from '@/hooks/useServices';
 import { updateCastleFlags, type CastleFlags } from '@/lib/database/commands/updateCastleFlags';
-import type { Castle } from '@/lib/domain/records/castle';
+import type { CastleSummary } from '@/lib/domain/records/recordSummary';
 
-interface VisitControlsProps {
-  castle: Castle;
-  hasVisitEntries: boolean;
-}
-
-export function VisitControls({ castle, hasVisitEntries }: VisitControlsProps): ReactNode {
+export function VisitControls({ castle }: { castle: CastleSummary }): ReactNode {
   const { t } = useLocalization();
   const { playHaptic } = useServices();
   const { id, isMarkedVisited, isOnWishList } = castle;
@@ -27,7 +23,16 @@ export function VisitControls({ castle, hasVisitEntries }: VisitControlsProps): 
   );
   return (
     <ButtonRow>
-      {(isMarkedVisited || !hasVisitEntries) && (
+      <LogEntryButtons record={castle} variant="primary" />
+      <Button
+        role="checkbox"
+        aria-checked={isOnWishList}
+        label={t('records.wishList')}
+        glyph={isOnWishList ? BookmarkCheck : Bookmark}
+        variant={isOnWishList ? 'primary' : 'tonal'}
+        onPress={() => updateFlags({ isOnWishList: !isOnWishList })}
+      />
+      {(isMarkedVisited || castle.visitCount === 0) && (
         <Button
           role="checkbox"
           aria-checked={isMarkedVisited}
@@ -37,14 +42,6 @@ export function VisitControls({ castle, hasVisitEntries }: VisitControlsProps): 
           onPress={() => updateFlags({ isMarkedVisited: !isMarkedVisited })}
         />
       )}
-      <Button
-        role="checkbox"
-        aria-checked={isOnWishList}
-        label={t('records.wishList')}
-        glyph={isOnWishList ? BookmarkCheck : Bookmark}
-        variant={isOnWishList ? 'primary' : 'tonal'}
-        onPress={() => updateFlags({ isOnWishList: !isOnWishList })}
-      />
     </ButtonRow>
   );
 }
