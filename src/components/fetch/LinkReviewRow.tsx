@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
     paddingLeft: TEXT_INSET,
     paddingBottom: spacing.xs,
   },
-  suggestionText: { flexGrow: 1, flexBasis: 140 },
+  suggestionText: { flexGrow: 1, flexBasis: 140, paddingRight: spacing.sm },
   details: {
     gap: spacing.sm,
     paddingLeft: TEXT_INSET,

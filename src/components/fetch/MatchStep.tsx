@@ -61,7 +61,6 @@ function MatchList({ kind, query, onPick, onClose }: MatchListProps): ReactNode 
           </ScrollView>
         ) : (
           <EmptyState
-            illustration="lantern"
             title={t('fetch.noMatch')}
             message={t('fetch.noMatchMessage')}
             actions={[{ label: t('fetch.enterByHand'), onPress: onClose }]}

@@ -24,7 +24,6 @@ export function RequestView<Data>({
     const isTimeout = request.error instanceof RequestTimeoutError;
     return (
       <EmptyState
-        illustration="rain"
         title={t(isTimeout ? 'fetch.timeout' : 'fetch.failure')}
         message={t(isTimeout ? 'fetch.timeoutMessage' : 'fetch.offline')}
         actions={[

@@ -9,11 +9,8 @@ export function createReferenceServices(): ReferenceServices {
   return {
     ...createBundledSources(),
     network: {
-      // iOS reports the type "unknown", and no connection, until its first reachability callback.
-      subscribe: (listener) =>
-        addEventListener(({ type, isConnected }) =>
-          listener(type === 'unknown' || isConnected !== false),
-        ),
+      // `isConnected` is null while the state is unknown.
+      subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected ?? true)),
     },
   };
 }

@@ -113,7 +113,7 @@ export const ja: Translation<typeof en> = {
   side: '陣営',
   wouldReplace: '入力済みの「{{text}}」を置き換えます',
   wouldJoin: '入力済みの「{{text}}」に追加します',
-  upToDate: '収録されている内容は、すべて入力済みです。',
+  upToDate: '収録内容はすべて入力済みです。',
   parents: '親',
   spouses: '配偶者',
   lords: '主君',
@@ -147,5 +147,5 @@ export const ja: Translation<typeof en> = {
   applyNothing: '反映',
   notSavedYet: '「保存」を押すまで、ノートには書き込まれません。',
   pendingRelations: '家族と主君',
-  pendingNewCount: '保存すると、このうち{{count}}人を新しい武将として追加します。',
+  pendingNewCount: '保存すると、{{count}}人が武将に追加されます。',
 };
