@@ -44,7 +44,7 @@ function NotebookReview({
   );
 }
 
-/** The second step of the Fetch sheet. It loads the linked entries, and finds them in the notebook. */
+/** The sheet's second step. It loads the linked entries, and finds them in the notebook. */
 export function ReviewStep(props: ReviewStepProps): ReactNode {
   const services = useServices();
   const request = useQuery({

@@ -4,11 +4,9 @@ import { LINKABLE_KINDS, type LinkableKind } from '@/lib/domain/records/recordKi
 import type { ReferenceServices } from '@/lib/services/ReferenceServices';
 
 import { createLazy } from './createLazy';
-import { referenceDefinitions } from './definitions/referenceDefinitions';
 import type { EntryByKind, ReferenceRecord, WarlordEntry } from './entries';
 import { loadEntries } from './loadEntries';
 import { createEntrySearch } from './search/createEntrySearch';
-import { sortByProminence } from './search/sortByProminence';
 
 interface Collection<Kind extends LinkableKind> {
   search: (query: string) => ReferenceRecord<Kind>[];
@@ -39,15 +37,13 @@ function createCollection<Kind extends LinkableKind>(
   completeEntry = (entry: EntryByKind[Kind]): EntryByKind[Kind] => entry,
 ): Collection<Kind> {
   const getEntriesById = createLazy(() => indexById(loadEntries(kind)));
-  const getSearch = createLazy(() =>
-    createEntrySearch(sortByProminence(kind), referenceDefinitions[kind]),
-  );
+  const searchEntries = createEntrySearch(kind);
   const createRecord = (entry: EntryByKind[Kind]): ReferenceRecord<Kind> => ({
     kind,
     entry: completeEntry(entry),
   });
   return {
-    search: (query) => getSearch()(query).map(createRecord),
+    search: (query) => searchEntries(query).map(createRecord),
     find: (id) => {
       const entry = getEntriesById().get(id);
       return entry && createRecord(entry);

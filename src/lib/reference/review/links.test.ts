@@ -52,6 +52,14 @@ describe('matching', () => {
     expect((await reviewNobunagaLink(buildRecord('warlord', '三郎'))).isNew).toBe(true);
   });
 
+  test('a work that is named after a warlord is not suggested for them', async () => {
+    const notebook = createNotebook({ work: [buildRecord('work', '織田信長')] });
+
+    expect((await reviewRecord(edict, buildContent('event'), { notebook })).links[0].isNew).toBe(
+      true,
+    );
+  });
+
   test('a castle of the same name in another prefecture is not suggested', async () => {
     const notebook = createNotebook({
       castle: [buildRecord('castle', '清洲城', { location: '京都府京都市' })],
