@@ -17,6 +17,7 @@ CREATE TABLE records (
 CREATE INDEX recordsByReading ON records (kind, sortKey, id, indexLabel, searchKey);
 CREATE INDEX recordsByDate ON records (kind, dateKey, sortKey, id, searchKey);
 CREATE INDEX recordsBySource ON records (fetchedFrom) WHERE fetchedFrom IS NOT NULL;
+CREATE INDEX recordsByName ON records (substr(searchKey, 1, instr(searchKey || char(10), char(10)) - 1));
 
 CREATE TABLE timelineItems (
   recordId TEXT NOT NULL REFERENCES records ON DELETE CASCADE,

@@ -12,7 +12,7 @@ interface CandidateFilter {
   ids: string[];
   /** Values of `fetchedFrom`. */
   referenceIds: string[];
-  /** First lines of search keys, which hold the name. Only warlords and castles match them. */
+  /** First lines of search keys, which hold the name. */
   nameKeys: string[];
 }
 
@@ -21,12 +21,8 @@ export async function readLinkCandidates(
   database: Database,
   { ids, referenceIds, nameKeys }: CandidateFilter,
 ): Promise<LinkCandidate[]> {
+  // The index recordsByName is used only if this expression is spelled exactly like its own.
   const nameKey = sql<string>`substr(searchKey, 1, instr(searchKey || char(10), char(10)) - 1)`;
-  const namesakeIds = database
-    .selectFrom('records')
-    .select('id')
-    .where('kind', 'in', ['warlord', 'castle'])
-    .where(nameKey, 'in', listIds(nameKeys));
   const rows = await database
     .selectFrom('records')
     .select(['id', 'kind', 'fetchedFrom'])
@@ -34,7 +30,7 @@ export async function readLinkCandidates(
       builder.or([
         builder('id', 'in', listIds(ids)),
         builder('fetchedFrom', 'in', listIds(referenceIds)),
-        builder('id', 'in', namesakeIds),
+        builder(nameKey, 'in', listIds(nameKeys)),
       ]),
     )
     .orderBy('createdAt')
