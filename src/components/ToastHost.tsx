@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext, type Toast } from '@/hooks/useToast';
@@ -32,8 +33,17 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
-          <Text variant="callout" color="background" numberOfLines={4} style={styles.message}>
+        <KeyboardStickyView
+          offset={{ opened: bottom + BOTTOM_OFFSET - spacing.lg }}
+          style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}
+        >
+          <Text
+            variant="callout"
+            color="background"
+            numberOfLines={4}
+            onPress={() => setToast(null)}
+            style={styles.message}
+          >
             {toast.message}
           </Text>
           {toast.action && (
@@ -49,7 +59,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
               </Text>
             </Touchable>
           )}
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

@@ -7,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/hooks/useLocalization';
+import { useToast } from '@/hooks/useToast';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { IconButton } from '../IconButton';
@@ -93,7 +94,12 @@ function SheetFrame({ title, onClose, leading, footer, isTall, children }: Sheet
 
 /** A bottom sheet, open while it is mounted. Its children do not see the caller's contexts. */
 export function Sheet(props: SheetProps): ReactNode {
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  const showToast = useToast();
+  // The keyboard or an earlier toast would cover the sheet's buttons.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    showToast(null);
+  }, [showToast]);
   return (
     <Overlay>
       <SheetFrame {...props} />

@@ -24,6 +24,7 @@ interface RecordRow extends Identity {
   name: string;
   kana: string;
   fetchedFrom: string | null;
+  nameKey: string;
   sortKey: string;
   indexLabel: string;
   dateKey: number;
@@ -38,7 +39,7 @@ export interface Tables {
     kind: TimelineKind;
     sortKey: number;
     year: number;
-    nameKey: string;
+    readingKey: string;
   };
   tags: Tag & { key: string };
   recordTags: Positioned & { recordId: string; tagId: string };

@@ -4,7 +4,7 @@ import { buildSearchKey } from './text/searchKey';
 
 export { buildExcerpt } from './text/excerpt';
 export { findMatchRanges, type MatchRange } from './text/matchRanges';
-export { buildSearchKey, buildTextSearchKey } from './text/searchKey';
+export { buildSearchKey, buildTextSearchKey, getNameKey } from './text/searchKey';
 export { parseSearchQuery } from './text/searchQuery';
 
 /** Applies the matching rule to texts that have no stored key. */

@@ -8,6 +8,7 @@ CREATE TABLE records (
   fetchedFrom TEXT,
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
+  nameKey TEXT NOT NULL,
   sortKey TEXT NOT NULL,
   indexLabel TEXT NOT NULL,
   dateKey INTEGER NOT NULL,
@@ -17,17 +18,17 @@ CREATE TABLE records (
 CREATE INDEX recordsByReading ON records (kind, sortKey, id, indexLabel, searchKey);
 CREATE INDEX recordsByDate ON records (kind, dateKey, sortKey, id, searchKey);
 CREATE INDEX recordsBySource ON records (fetchedFrom) WHERE fetchedFrom IS NOT NULL;
-CREATE INDEX recordsByName ON records (substr(searchKey, 1, instr(searchKey || char(10), char(10)) - 1));
+CREATE INDEX recordsByName ON records (nameKey);
 
 CREATE TABLE timelineItems (
   recordId TEXT NOT NULL REFERENCES records ON DELETE CASCADE,
   kind TEXT NOT NULL,
   sortKey INTEGER NOT NULL,
   year INTEGER NOT NULL,
-  nameKey TEXT NOT NULL,
+  readingKey TEXT NOT NULL,
   PRIMARY KEY (recordId, kind)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX timelineItemsByDate ON timelineItems (year, sortKey, nameKey);
+CREATE INDEX timelineItemsByDate ON timelineItems (year, sortKey, readingKey);
 
 CREATE TABLE tags (
   id TEXT PRIMARY KEY,

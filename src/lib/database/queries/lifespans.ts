@@ -63,7 +63,7 @@ export function createLifespanSource(query: LifespanQuery): ListSource<WarlordSu
     readRows: async (database, { offset, limit }) => {
       const rows = await selectFirstItems(database, query)
         .select('recordId')
-        .orderBy(sql`year, sortKey, nameKey, recordId`)
+        .orderBy(sql`year, sortKey, readingKey, recordId`)
         .limit(limit)
         .offset(offset)
         .execute();

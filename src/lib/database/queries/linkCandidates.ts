@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { RecordSummary } from '@/lib/domain/records/recordSummary';
 
 import type { Database } from '../driver';
@@ -12,7 +10,7 @@ interface CandidateFilter {
   ids: string[];
   /** Values of `fetchedFrom`. */
   referenceIds: string[];
-  /** First lines of search keys, which hold the name. */
+  /** Results of `getNameKey`. */
   nameKeys: string[];
 }
 
@@ -21,8 +19,6 @@ export async function readLinkCandidates(
   database: Database,
   { ids, referenceIds, nameKeys }: CandidateFilter,
 ): Promise<LinkCandidate[]> {
-  // The index recordsByName is used only if this expression is spelled exactly like its own.
-  const nameKey = sql<string>`substr(searchKey, 1, instr(searchKey || char(10), char(10)) - 1)`;
   const rows = await database
     .selectFrom('records')
     .select(['id', 'kind', 'fetchedFrom'])
@@ -30,7 +26,7 @@ export async function readLinkCandidates(
       builder.or([
         builder('id', 'in', listIds(ids)),
         builder('fetchedFrom', 'in', listIds(referenceIds)),
-        builder(nameKey, 'in', listIds(nameKeys)),
+        builder('nameKey', 'in', listIds(nameKeys)),
       ]),
     )
     .orderBy('createdAt')

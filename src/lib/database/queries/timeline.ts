@@ -45,7 +45,7 @@ export function createTimelineSource(query: TimelineQuery): ListSource<TimelineI
     readRows: async (database, { offset, limit }) => {
       const rows = await selectItems(database, query)
         .select(['recordId', 'kind'])
-        .orderBy(sql`year, sortKey, nameKey, recordId`)
+        .orderBy(sql`year, sortKey, readingKey, recordId`)
         .limit(limit)
         .offset(offset)
         .execute();

@@ -2,7 +2,7 @@ import { groupBy, indexById } from '@/lib/domain/collections';
 import { recordDefinitions, type RecordByKind } from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind, RecordLink } from '@/lib/domain/records/recordKind';
 import type { RecordSummary, SummaryByKind } from '@/lib/domain/records/recordSummary';
-import { buildSearchKey, buildTextSearchKey } from '@/lib/domain/search';
+import { buildSearchKey, buildTextSearchKey, getNameKey } from '@/lib/domain/search';
 import { buildSortKey, getIndexLabel } from '@/lib/domain/sortKey';
 import { getTimelineSortKey, TIMELINE_KINDS } from '@/lib/domain/timeline';
 
@@ -104,6 +104,7 @@ export async function writeRecords<Kind extends RecordKind>(
       fetchedFrom: description.fetchedFrom,
       createdAt: record.createdAt,
       updatedAt: record.updatedAt,
+      nameKey: getNameKey(name),
       sortKey,
       indexLabel: getIndexLabel(name, kana),
       dateKey: description.dateKey ?? UNDATED_KEY,
@@ -118,7 +119,7 @@ export async function writeRecords<Kind extends RecordKind>(
         kind: timelineKind,
         sortKey: getTimelineSortKey(timelineKind, date),
         year: date.year,
-        nameKey: sortKey,
+        readingKey: sortKey,
       });
     }
   }

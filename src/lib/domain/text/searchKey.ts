@@ -64,6 +64,14 @@ export function buildSearchKey(texts: string[]): string {
   return joinForms(texts.flatMap(listNameForms));
 }
 
+/** Equal for names that differ only in spacing, width, kanji variants or romanisation. */
+export function getNameKey(name: string): string {
+  return foldText(name)
+    .replace(LATIN_WORD, convertToHepburn)
+    .replace(SEPARATORS, '')
+    .replace(LATIN_WORD, normalizeRomaji);
+}
+
 const listProseWordForms = memoize((word) =>
   listLatinForms(word.split('-').map(convertToHepburn).join('')),
 );

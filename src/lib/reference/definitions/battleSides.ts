@@ -1,9 +1,9 @@
 import type { BattleInput, BattleParticipant, BattleSide } from '@/lib/domain/records/battle';
+import { getNameKey } from '@/lib/domain/search';
 import { joinCaption } from '@/lib/i18n/describeRecord';
 
 import { createLazy } from '../createLazy';
 import type { BattleEntry, SideEntry } from '../entries';
-import { getNameKey } from '../nameKeys';
 import { changeValues } from './proposals';
 import type { FieldContext, FieldProposal, LinkContext, LinkProposal } from './referenceDefinition';
 

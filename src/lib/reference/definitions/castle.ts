@@ -2,10 +2,10 @@ import { formatCoordinates } from '@/lib/domain/coordinates';
 import { yearSchema, type Period } from '@/lib/domain/fieldSchemas';
 import { formatYearRange } from '@/lib/domain/formatHistDate';
 import type { CastleInput } from '@/lib/domain/records/castle';
+import { getNameKey } from '@/lib/domain/search';
 import { joinCaption } from '@/lib/i18n/describeRecord';
 
 import type { CastleEntry } from '../entries';
-import { getNameKey } from '../nameKeys';
 import { changeValues, proposeSummary, proposeText } from './proposals';
 import type { FieldContext, FieldProposal, ReferenceDefinition } from './referenceDefinition';
 

@@ -1,8 +1,8 @@
 import type { Alias, WarlordInput } from '@/lib/domain/records/warlord';
+import { getNameKey } from '@/lib/domain/search';
 import { joinCaption } from '@/lib/i18n/describeRecord';
 
 import type { AliasEntry, WarlordEntry } from '../entries';
-import { getNameKey } from '../nameKeys';
 import { proposeDate, proposeSummary, proposeText } from './proposals';
 import type { FieldContext, FieldProposal, ReferenceDefinition } from './referenceDefinition';
 import { proposeRelations } from './warlordRelations';

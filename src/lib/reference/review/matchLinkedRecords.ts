@@ -2,6 +2,7 @@ import type { LinkCandidate } from '@/lib/database/queries/linkCandidates';
 import { groupBy } from '@/lib/domain/collections';
 import type { HistDate } from '@/lib/domain/histDate';
 import type { CastleSummary, WarlordSummary } from '@/lib/domain/records/recordSummary';
+import { getNameKey } from '@/lib/domain/search';
 
 import {
   getEntryName,
@@ -9,7 +10,7 @@ import {
   type ReferenceRecord,
   type WarlordEntry,
 } from '../entries';
-import { getNameKey, listNameKeys } from '../nameKeys';
+import { listNameKeys } from '../nameKeys';
 
 /** The Japanese and the Western year of one date can differ by one. */
 const YEAR_TOLERANCE = 1;

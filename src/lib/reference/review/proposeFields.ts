@@ -5,13 +5,14 @@ import {
   type RecordByKind,
 } from '@/lib/domain/records/recordDefinitions';
 import type { LinkableKind } from '@/lib/domain/records/recordKind';
+import { getNameKey } from '@/lib/domain/search';
 import type { Localization } from '@/lib/i18n/describeRecord';
 
 import { proposeText } from '../definitions/proposals';
 import type { FieldContext, FieldProposal } from '../definitions/referenceDefinition';
 import { referenceDefinitions } from '../definitions/referenceDefinitions';
 import { getEntryName, type ReferenceRecord } from '../entries';
-import { getNameKey, listNameKeys } from '../nameKeys';
+import { listNameKeys } from '../nameKeys';
 
 export const NAME_SCRIPTS = ['japanese', 'romanized'] as const;
 
