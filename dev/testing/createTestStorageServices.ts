@@ -12,8 +12,9 @@ import { openNodeConnection } from './openNodeConnection';
 const FREE_BYTES = 64e9;
 
 /** Real files in a temporary directory. The user cancels every picker and share sheet. */
-export function createTestStorageServices(): StorageServices {
-  const rootDirectory = createTemporaryDirectory();
+export function createTestStorageServices(
+  rootDirectory = createTemporaryDirectory(),
+): StorageServices {
   const documentDirectory = join(rootDirectory, 'documents');
 
   function prepareDatabasePath(fileName: string): string {

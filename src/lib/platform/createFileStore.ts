@@ -34,9 +34,9 @@ export function createFileStore(root: Directory): FileStore {
   return {
     getUri: (path) => getFile(path).uri,
     async listFiles(path) {
+      // Directory.list would construct a native object for each of thousands of photos.
       const directory = new Directory(root, path);
-      if (!directory.exists) return [];
-      return directory.list().flatMap((entry) => (entry instanceof File ? entry.name : []));
+      return directory.exists ? (directory.info().files ?? []) : [];
     },
     async getFileSize(path) {
       const file = getFile(path);

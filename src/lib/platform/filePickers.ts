@@ -28,18 +28,14 @@ export async function pickFiles(): Promise<PickedFile[]> {
   }));
 }
 
-function findFile(directory: Directory, name: string): File | Directory | undefined {
-  // On Android a child's URI is assigned by the document provider, so it cannot be joined.
-  return directory.list().find((entry) => entry.name === name);
-}
-
 async function saveFile(directory: Directory, cachePath: string): Promise<void> {
   const source = new File(Paths.cache, cachePath);
-  const isNameTaken = findFile(directory, source.name) !== undefined;
   try {
-    await source.copy(directory);
+    await source.copy(directory, { overwrite: true });
   } catch (error) {
-    if (!isNameTaken) findFile(directory, source.name)?.delete();
+    // On Android a child's URI is assigned by the document provider, so it cannot be joined.
+    const partialFile = directory.list().find((entry) => entry.uri.endsWith(source.name));
+    partialFile?.delete();
     throw error;
   }
 }

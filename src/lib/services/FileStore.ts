@@ -5,7 +5,7 @@
 export interface FileStore {
   /** The URI that an image view or a native module can read. It can change between launches. */
   getUri(path: string): string;
-  /** Names of the files directly in `directory`; empty if the directory does not exist. */
+  /** Names of the files in `directory`, which has no subdirectory; empty if it does not exist. */
   listFiles(directory: string): Promise<string[]>;
   /** Size in bytes of a file, or null if it does not exist. */
   getFileSize(path: string): Promise<number | null>;

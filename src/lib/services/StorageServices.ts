@@ -12,7 +12,7 @@ export interface PickedFile {
 }
 
 export interface PickedDirectory {
-  /** Copies a file of `cacheFiles` here under its own name. A failure leaves no partial file. */
+  /** Copies a file of `cacheFiles` here, over one of its name. A failure leaves no partial file. */
   saveFile(cachePath: string): Promise<void>;
 }
 
