@@ -59,10 +59,13 @@ async function killInCamera(services) {
 }
 
 /** A camera that never answers, and whose photo is pending at the next launch. */
-function createInterruptedCamera() {
-  const pendingPhotos = [createPickedPhoto('pending')];
+function createInterruptedCamera(photoNames = ['pending']) {
+  const pendingPhotos = [];
   return {
-    pickPhotos: jest.fn(neverResolve),
+    pickPhotos: jest.fn(() => {
+      pendingPhotos.push(createPickedPhoto(photoNames.shift()));
+      return neverResolve();
+    }),
     takePendingPhotos: async () => pendingPhotos.splice(0),
   };
 }
@@ -241,7 +244,10 @@ describe('a kill while the camera is open', () => {
   });
 
   test('does not give the photo to an older draft that was also interrupted', async () => {
-    const services = await renderJournalWithPhotos(['a'], createInterruptedCamera());
+    const services = await renderJournalWithPhotos(
+      ['a'],
+      createInterruptedCamera(['own', 'other']),
+    );
     const openStoredEntry = async () => {
       await press(/Azuchi/);
       await press('Edit');
@@ -260,7 +266,17 @@ describe('a kill while the camera is open', () => {
     await press('Resume');
     await saveEntry();
 
-    expect(await readStoredPhotoNames(services)).toEqual(['a']);
+    expect(await readStoredPhotoNames(services)).toEqual(['a', 'own']);
+  });
+
+  test('keeps the photo when the draft is put off until a later launch', async () => {
+    const services = await renderNewEntry(createTestServices(createInterruptedCamera()));
+    await killInCamera(services);
+    await press('Close');
+    await restartApp({ ...services, takePendingPhotos: async () => [] });
+    await press('Resume');
+
+    expect(await findShownImages()).toMatchObject([{ name: 'pending' }]);
   });
 });
 
