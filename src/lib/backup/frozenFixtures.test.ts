@@ -1,4 +1,5 @@
 // The files in dev/fixtures/version1 are what version 1 wrote. Never regenerate them after release.
+import { sql } from 'kysely';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -18,6 +19,17 @@ test('a database of version 1 opens with all its content', async () => {
   const { database } = await openNotebook(services);
 
   expect(await readNotebook(database)).toMatchObject(expectedNotebook);
+});
+
+test('a database of version 1 migrates to the schema of a new one', async () => {
+  const services = createTestServices();
+  await services.documentFiles.writeBytes('SQLite/notebook.db', readFixture('notebook.db'));
+  const readSchema = async ({ database }) =>
+    (await sql`select sql from sqlite_schema order by name`.execute(database)).rows;
+
+  expect(await readSchema(await openNotebook(services))).toEqual(
+    await readSchema(await createPhone()),
+  );
 });
 
 test('a backup of version 1 imports with all its content', async () => {

@@ -62,11 +62,12 @@ export function RestoreSheets({ flow }: { flow: RestoreFlow }): ReactNode {
       onRetry={flow.confirmRestore}
     >
       <ConfirmSheet
-        title={t('backup.restore.confirmTitle', { date })}
+        title={t('backup.restore.confirmTitle')}
         message={t(
           flow.hasNotebook
             ? 'backup.restore.confirmMessage'
             : 'backup.restore.confirmDamagedMessage',
+          { date },
         )}
         confirmLabel={t('backup.restore.confirm')}
         onConfirm={flow.confirmRestore}

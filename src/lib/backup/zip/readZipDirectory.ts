@@ -15,8 +15,8 @@ const MAX_COMMENT_LENGTH = 0xffff;
 const MAX_DIRECTORY_LENGTH = 32e6;
 const ZIP64_MARKER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
-/** STORE and DEFLATE. */
-const SUPPORTED_METHODS = [0, 8];
+const STORE_METHOD = 0;
+const DEFLATE_METHOD = 8;
 
 export interface ZipFile {
   files: FileStore;
@@ -32,6 +32,7 @@ export interface ZipEntry {
   byteCount: number;
   compressedByteCount: number;
   localHeaderOffset: number;
+  isCompressed: boolean;
   isSupported: boolean;
   directoryRecord: Uint8Array;
 }
@@ -65,6 +66,7 @@ function parseDirectoryRecord(zipFile: ZipFile, bytes: Uint8Array): ZipEntry {
   const nameEnd = DIRECTORY_RECORD_LENGTH + view.getUint16(28, true);
   const recordEnd = nameEnd + view.getUint16(30, true) + view.getUint16(32, true);
   const name = new TextDecoder().decode(bytes.slice(DIRECTORY_RECORD_LENGTH, nameEnd));
+  const method = view.getUint16(10, true);
   const compressedByteCount = view.getUint32(20, true);
   const byteCount = view.getUint32(24, true);
   const localHeaderOffset = view.getUint32(42, true);
@@ -74,9 +76,10 @@ function parseDirectoryRecord(zipFile: ZipFile, bytes: Uint8Array): ZipEntry {
     byteCount,
     compressedByteCount,
     localHeaderOffset,
+    isCompressed: method !== STORE_METHOD,
     isSupported:
       (view.getUint16(8, true) & ENCRYPTED_FLAG) === 0 &&
-      SUPPORTED_METHODS.includes(view.getUint16(10, true)) &&
+      [STORE_METHOD, DEFLATE_METHOD].includes(method) &&
       ![compressedByteCount, byteCount, localHeaderOffset].includes(ZIP64_MARKER),
     directoryRecord: bytes.subarray(0, recordEnd),
   };

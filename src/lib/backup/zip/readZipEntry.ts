@@ -22,8 +22,8 @@ interface StreamableZipObject extends JSZip.JSZipObject {
   ): JSZip.JSZipStreamHelper<ChunkByType[Type]>;
 }
 
-/** Wraps the entry's byte range as an archive of its own, which is small enough for jszip. */
-async function readSingleEntryArchive(entry: ZipEntry): Promise<Uint8Array> {
+/** Returns the entry's local header and data. */
+async function readEntryBody(entry: ZipEntry): Promise<Uint8Array> {
   const { files, path } = entry.zipFile;
   const header = await files.readRange(path, entry.localHeaderOffset, LOCAL_HEADER_LENGTH);
   if (header.length < LOCAL_HEADER_LENGTH) {
@@ -33,8 +33,11 @@ async function readSingleEntryArchive(entry: ZipEntry): Promise<Uint8Array> {
   const headerLength =
     LOCAL_HEADER_LENGTH + headerView.getUint16(26, true) + headerView.getUint16(28, true);
   const bodyLength = headerLength + entry.compressedByteCount;
-  const body = await files.readRange(path, entry.localHeaderOffset, bodyLength);
+  return files.readRange(path, entry.localHeaderOffset, bodyLength);
+}
 
+/** Wraps one entry as an archive of its own, which is small enough for jszip to load. */
+function createSingleEntryArchive(entry: ZipEntry, body: Uint8Array): Uint8Array {
   const directoryRecord = entry.directoryRecord.slice();
   viewBytes(directoryRecord).setUint32(42, 0, true); // Offset of the local header.
 
@@ -48,18 +51,26 @@ async function readSingleEntryArchive(entry: ZipEntry): Promise<Uint8Array> {
   return concatBytes([body, directoryRecord, endRecord]);
 }
 
+async function openEntry(entry: ZipEntry, body: Uint8Array): Promise<StreamableZipObject> {
+  // loadAsync loops over every byte, at 7 MB/s without a JIT compiler. A stored entry skips it.
+  const zip = entry.isCompressed
+    ? await JSZip.loadAsync(createSingleEntryArchive(entry, body))
+    : new JSZip().file('entry', body.subarray(body.length - entry.compressedByteCount));
+  return Object.values(zip.files)[0] as StreamableZipObject;
+}
+
 async function readChunks<Type extends keyof ChunkByType>(
   entry: ZipEntry,
   type: Type,
   onRead?: (length: number) => Promise<void>,
 ): Promise<ChunkByType[Type][]> {
   if (!entry.isSupported) throw new BackupError('unsupportedArchive', { name: entry.zipFile.name });
-  const archive = await readSingleEntryArchive(entry);
+  const body = await readEntryBody(entry);
   const chunks: ChunkByType[Type][] = [];
   let length = 0;
   try {
-    const [zipObject] = Object.values((await JSZip.loadAsync(archive)).files);
-    await consumeStream((zipObject as StreamableZipObject).internalStream(type), {
+    const zipObject = await openEntry(entry, body);
+    await consumeStream(zipObject.internalStream(type), {
       async onBatch(batch) {
         chunks.push(...batch);
         length = batch.reduce((total, chunk) => total + chunk.length, length);

@@ -90,7 +90,7 @@ export const en = {
     unknown: 'A file could not be read or written. Please try again.',
     notArchive: '“{{name}}” is not a .zip file. Choose a backup exported from this app.',
     truncatedArchive:
-      '“{{name}}” is incomplete. Its download or copy may have stopped early, so fetch it again.',
+      '“{{name}}” is incomplete. Its download or copy may have stopped early, so copy it again.',
     unsupportedArchive:
       '“{{name}}” has a password, or was zipped in a way this app cannot read. Choose the file as it was exported.',
     foreignArchive: '“{{name}}” is not a backup from this app.',
@@ -124,11 +124,11 @@ export const en = {
       migration: 'Before an app update',
     },
     unreadable: 'Cannot be read',
-    confirmTitle: 'Go back to {{date}}?',
+    confirmTitle: 'Restore your notebook?',
     confirmMessage:
-      'Your records and photos return to how they were then. The present state is kept as a restore point.',
+      'Your records and photos return to how they were on {{date}}. The present state is kept as a restore point.',
     confirmDamagedMessage:
-      'Your records and photos return to how they were then. The damaged file is kept.',
+      'Your records and photos return to how they were on {{date}}. The damaged file is kept.',
     confirm: 'Restore',
     running: 'Restoring',
     failed: 'The notebook was not restored',
@@ -285,9 +285,11 @@ export const ja: Translation<typeof en> = {
       migration: 'アプリ更新の前',
     },
     unreadable: '読み取れません',
-    confirmTitle: '{{date}} の状態に戻しますか？',
-    confirmMessage: '項目と写真がその時点の状態に戻ります。今の状態は復元ポイントとして残ります。',
-    confirmDamagedMessage: '項目と写真がその時点の状態に戻ります。開けなかったファイルも残します。',
+    confirmTitle: 'ノートを復元しますか？',
+    confirmMessage:
+      '項目と写真が {{date}} の状態に戻ります。今の状態は復元ポイントとして残ります。',
+    confirmDamagedMessage:
+      '項目と写真が {{date}} の状態に戻ります。開けなかったファイルも残します。',
     confirm: '復元する',
     running: '復元中',
     failed: '復元できませんでした',
