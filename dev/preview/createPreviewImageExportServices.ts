@@ -25,12 +25,36 @@ async function embedDisplayFont(svg: Element): Promise<void> {
   svg.append(style);
 }
 
+/** The capture library copies every style of every SVG element in the page, which takes minutes. */
+async function replaceWithCanvas(svg: SVGSVGElement): Promise<void> {
+  const { width, height } = svg.getBoundingClientRect();
+  const image = new Image();
+  const markup = new XMLSerializer().serializeToString(svg);
+  image.src = `data:image/svg+xml,${encodeURIComponent(markup)}`;
+  await image.decode();
+
+  const canvas = document.createElement('canvas');
+  canvas.width = width * devicePixelRatio;
+  canvas.height = height * devicePixelRatio;
+  canvas.style.cssText = `width: ${width}px; height: ${height}px`;
+  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  svg.before(canvas);
+  svg.style.display = 'none';
+}
+
 /** The browser's download directory stands in for the photo library. */
 export function createPreviewImageExportServices(): ImageExportServices {
   return {
     async captureViewAsPng(view) {
-      const svg = (view as unknown as Element).querySelector('svg');
-      if (svg) await embedDisplayFont(svg);
+      const element = view as unknown as Element;
+      const sceneSvg = element.querySelector('svg');
+      if (sceneSvg) {
+        await embedDisplayFont(sceneSvg);
+        await replaceWithCanvas(sceneSvg);
+      }
+      for (const svg of document.querySelectorAll('svg')) {
+        svg.toggleAttribute('data-html2canvas-ignore', svg === sceneSvg || !element.contains(svg));
+      }
       return captureRef(view, { format: 'png', result: 'data-uri' });
     },
     async saveToPhotoLibrary(uri) {

@@ -67,6 +67,27 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'limits',
+    notebook: 'diagrams',
+    async open(page, t, capture) {
+      await openTab(page, t, 'Diagrams');
+      await capture('list');
+      for (const name of [
+        'Long names',
+        'Mixed names',
+        'Latin names',
+        'Large tree',
+        'Large diagram',
+      ]) {
+        while ((await page.getByText(name).count()) === 0) await scrollBy(page, 300);
+        await openDiagram(page, t, new RegExp(`^${name}`));
+        await capture(name.toLowerCase().replace(' ', '-'));
+        await tap(page, t('common.back'));
+        await scrollBy(page, -2000);
+      }
+    },
+  },
+  {
     name: 'create',
     async open(page, t, capture) {
       await openTab(page, t, 'Diagrams');

@@ -31,6 +31,7 @@ export function useCameraGestures(
 ): ComposedGesture {
   const { width: maxFlingDistance } = useWindowDimensions();
   const hasPanned = useSharedValue(false);
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
   const isNodeHeld = nodeGestures?.isNodeHeld;
   const fittedCamera = fitCamera(sceneBounds, screenArea);
   const minScale = Math.min(DEFAULT_MIN_SCALE, fittedCamera.scale);
@@ -58,8 +59,12 @@ export function useCameraGestures(
     });
 
   const pinch = Gesture.Pinch()
-    .onChange(({ focalX, focalY, scaleChange }) => {
-      camera.set(zoomCamera(camera.get(), { x: focalX, y: focalY }, scaleChange, minScale));
+    // Unlike focalX and focalY, touches are relative to the view on every platform.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (first && second) focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      camera.set(zoomCamera(camera.get(), focus.get(), scaleChange, minScale));
     })
     .onEnd(() => settleCamera(0, 0));
 

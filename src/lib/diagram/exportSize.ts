@@ -1,7 +1,7 @@
 import type { Size } from './geometry';
 
 /** A larger view crashes Android, and is captured blank on iOS. */
-export const MAX_EXPORT_PIXELS = 4096;
+const MAX_EXPORT_PIXELS = 4096;
 /** Upper bound of the height of the title and the legend, in points. */
 const EXPORT_FRAME_HEIGHT = 256;
 const MIN_EXPORT_WIDTH = 400;
