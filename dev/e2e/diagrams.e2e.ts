@@ -143,6 +143,14 @@ test('tapping an edge opens its relation', async () => {
   assert.equal(await page.getByRole('textbox', { name: 'From year' }).inputValue(), '1562');
 });
 
+test('tapping a card of a family tree selects the person', async () => {
+  const page = await openApp({ notebook: 'sample' });
+  await openDiagram(page, t, /^The Azai sisters/);
+  await tapAt(page, await getCenter(getSceneText(page, '淀')));
+
+  await page.getByRole('button', { name: 'Add a child of 淀殿' }).waitFor();
+});
+
 test('year slider: dragging it changes the ages, and moves no node', async () => {
   const page = await openSampleDiagram();
   const position = await getNodeCenter(page, '織田信長');
@@ -168,7 +176,7 @@ test('the export holds the whole diagram, whatever the zoom', async () => {
 
 for (const name of ['Large diagram', 'Large tree']) {
   test(`the export of "${name}" is scaled to 4,096 pixels, and is not blank`, async () => {
-    const page = await openApp({ notebook: 'diagrams', pixelRatio: 3 });
+    const page = await openApp({ query: { notebook: 'diagrams' }, pixelRatio: 3 });
     await openDiagram(page, t, new RegExp(`^${name}`));
     const { width, height, inkShare } = await exportImage(page);
 
@@ -178,7 +186,7 @@ for (const name of ['Large diagram', 'Large tree']) {
 }
 
 test('with 200 nodes and 600 edges, React does not render during a pan or a pinch', async () => {
-  const page = await openApp({ notebook: 'diagrams' });
+  const page = await openApp({ query: { notebook: 'diagrams' } });
   const getCommitCount = await trackCommits(page);
   await openDiagram(page, t, /^Large diagram/);
 

@@ -7,7 +7,7 @@ import {
   waitForCamera,
 } from '../e2e/diagramSteps';
 import { fillField, openTab, scrollBy, tap } from '../e2e/steps';
-import { drag, getCenter, longPressAndDrag } from '../e2e/touch';
+import { drag, longPressAndDrag } from '../e2e/touch';
 import type { Scene } from './scene';
 
 export const scenes: Scene[] = [
@@ -37,6 +37,7 @@ export const scenes: Scene[] = [
       await page.getByRole('dialog').waitFor();
       await capture('node-menu');
       await tap(page, t('diagrams.addRelated', { count: 1 }));
+      await getSceneText(page, '織田信秀').waitFor();
       await tap(page, t('diagrams.arrange'));
       await waitForCamera(page);
       await capture('arranged');
@@ -48,7 +49,10 @@ export const scenes: Scene[] = [
     async open(page, t, capture) {
       await openDiagram(page, t, /^(The Azai sisters|浅井三姉妹)/);
       await capture('tree');
-      await tapAt(page, await getCenter(getSceneText(page, '淀')));
+      await tap(page, t('common.more'));
+      await tap(page, t('diagrams.listPeople'));
+      await capture('people');
+      await tap(page, /淀殿/);
       await tap(page, t('diagrams.addRelative.child', { name: '淀殿' }));
       await tap(page, /石田三成/);
       await capture('add-child');
@@ -68,7 +72,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'limits',
-    notebook: 'diagrams',
+    query: { notebook: 'diagrams' },
     async open(page, t, capture) {
       await openTab(page, t, 'Diagrams');
       await capture('list');

@@ -34,7 +34,7 @@ function CardText({ card: { x, warlord, bounds } }: { card: FamilyCard }): React
       {runs.map((run, index) => (
         <SvgText
           key={index}
-          isDisplay
+          fullName={warlord.name}
           text={run.text}
           x={x + run.x}
           y={y + run.y}

@@ -40,12 +40,12 @@ function NodeText({ node, caption = '' }: NodeShapeProps): ReactNode {
         height={nameBounds.height - (caption ? 0 : CAPTION_LINE_HEIGHT)}
         rx={8}
         fill={colors.background}
-        fillOpacity={0.85}
+        fillOpacity={1}
       />
       {nameLines.map((line, index) => (
         <SvgText
           key={index}
-          isDisplay
+          fullName={node.warlord.name}
           text={line}
           x={x}
           y={nameBounds.y + (index + 0.5) * NAME_LINE_HEIGHT}
@@ -86,7 +86,14 @@ export const NodeShape = memo(function NodeShape(props: NodeShapeProps): ReactNo
       <Circle cx={x} cy={y} r={NODE_RADIUS} fill={getClanColor(warlord)} />
       {hasText && (
         <>
-          <SvgText isDisplay text={initial} x={x} y={y} fontSize={27} fill={colors.textOnAvatar} />
+          <SvgText
+            fullName={warlord.name}
+            text={initial}
+            x={x}
+            y={y}
+            fontSize={27}
+            fill={colors.textOnAvatar}
+          />
           <NodeText node={node} caption={caption} />
         </>
       )}

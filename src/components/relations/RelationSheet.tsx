@@ -48,7 +48,7 @@ export function RelationSheet({ draft, onChanged, onClose }: RelationSheetProps)
     },
     shouldFocusError: false,
   });
-  const { isDirty } = form.formState;
+  const isDirty = form.formState.isDirty || (additions?.records.warlord.length ?? 0) > 0;
 
   const finishChange = (): void => {
     onChanged?.();

@@ -55,6 +55,9 @@ export function useCamera(sceneBounds: Bounds, initialFocus?: Point): CameraCont
     handleAreaLayout,
     animateCamera,
     zoomToFit: () => animateCamera(fitCamera(sceneBounds, screenArea)),
-    frameScene: (bounds, focus) => animateCamera(frameCamera(bounds, screenArea, focus)),
+    frameScene: (bounds, focus) => {
+      // The first layout frames the scene itself.
+      if (restingCamera) animateCamera(frameCamera(bounds, screenArea, focus));
+    },
   };
 }

@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Legend, type LegendEntry } from '@/components/diagrams/Legend';
 import { createStyles, radii, spacing } from '@/theme';
 
+/** One line, so that a new kind of relation does not resize the canvas. */
 export function CanvasLegend({ entries }: { entries: LegendEntry[] }): ReactNode {
+  const styles = useStyles();
   return (
-    <View style={useStyles().legend}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.legend}
+      contentContainerStyle={styles.legendContent}
+    >
       <Legend entries={entries} />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -30,11 +37,13 @@ export function CanvasPanel({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  legend: {
+  legend: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.background },
+  legendContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
     minHeight: spacing.xl,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
-    backgroundColor: colors.background,
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   surface: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },

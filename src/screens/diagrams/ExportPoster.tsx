@@ -5,8 +5,8 @@ import { SceneSvg } from '@/components/diagrams/canvas/SceneSvg';
 import { Legend, type LegendEntry } from '@/components/diagrams/Legend';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/hooks/useLocalization';
-import { getExportSize } from '@/lib/diagram/exportSize';
-import { inflateBounds, type Bounds } from '@/lib/diagram/geometry';
+import { EXPORT_SIDE_MARGIN, getExportSize } from '@/lib/diagram/exportSize';
+import type { Bounds } from '@/lib/diagram/geometry';
 import { createStyles, spacing } from '@/theme';
 
 export interface ExportPicture {
@@ -27,14 +27,14 @@ interface ExportPosterProps {
 export function ExportPoster({ ref, title, picture }: ExportPosterProps): ReactNode {
   const styles = useStyles();
   const { t } = useLocalization();
-  const region = inflateBounds(picture.bounds, spacing.lg, 0);
-  const size = getExportSize(region, PixelRatio.get());
+  const size = getExportSize(picture.bounds, PixelRatio.get());
+  const width = size.width + 2 * EXPORT_SIDE_MARGIN;
   return (
     <View
       ref={ref}
       aria-hidden
       collapsable={false}
-      style={[styles.poster, { width: size.width, left: -size.width }]}
+      style={[styles.poster, { width, left: -width }]}
     >
       <View style={styles.texts}>
         <Text variant="headline" numberOfLines={2} allowFontScaling={false} isCentered>
@@ -44,7 +44,7 @@ export function ExportPoster({ ref, title, picture }: ExportPosterProps): ReactN
           {picture.subtitle}
         </Text>
       </View>
-      <SceneSvg region={region} size={size}>
+      <SceneSvg region={picture.bounds} size={size}>
         {picture.drawing}
       </SceneSvg>
       <View style={styles.texts}>
@@ -62,8 +62,9 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     top: 0,
     gap: spacing.sm,
+    paddingHorizontal: EXPORT_SIDE_MARGIN,
     paddingVertical: spacing.xl,
     backgroundColor: colors.background,
   },
-  texts: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg },
+  texts: { alignItems: 'center', gap: spacing.xs },
 }));

@@ -108,5 +108,5 @@ const useStyles = createStyles((colors) => ({
     transformOrigin: 'top left',
     backgroundColor: colors.background,
   },
-  freeArea: { flex: 1, marginVertical: spacing.xs, pointerEvents: 'none' },
+  freeArea: { flex: 1, minHeight: spacing.xxl, margin: spacing.xs, pointerEvents: 'none' },
 }));

@@ -12,7 +12,8 @@ interface SvgTextProps extends Pick<TextProps, 'fill' | 'fontWeight' | 'transfor
   x: number;
   y: number;
   fontSize: number;
-  isDisplay?: boolean;
+  /** The name that `text` is a part of. It selects the display font, the same for all parts. */
+  fullName?: string;
 }
 
 function getSvgDisplayFont(text: string): Pick<TextProps, 'fontFamily' | 'fontWeight'> {
@@ -21,11 +22,11 @@ function getSvgDisplayFont(text: string): Pick<TextProps, 'fontFamily' | 'fontWe
   return { fontFamily: fontFamily === 'ui-serif' ? 'Georgia' : fontFamily, fontWeight };
 }
 
-export function SvgText({ text, y, isDisplay, ...props }: SvgTextProps): ReactNode {
+export function SvgText({ text, y, fullName, ...props }: SvgTextProps): ReactNode {
   return (
     <Text
       {...props}
-      {...(isDisplay ? getSvgDisplayFont(text) : { fontFamily: 'System' })}
+      {...(fullName ? getSvgDisplayFont(fullName) : { fontFamily: 'System' })}
       y={y + props.fontSize * BASELINE_OFFSET_EM}
       textAnchor="middle"
     >

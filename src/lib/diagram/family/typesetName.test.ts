@@ -15,6 +15,12 @@ test('the long vowel mark turns with the column', () => {
   expect(runs.filter(({ isRotated }) => isRotated)).toMatchObject([{ text: 'ー' }]);
 });
 
+test('two columns break between the words of a name', () => {
+  const { runs } = typesetName('ヤン・ヨーステン', TALL_AREA);
+  const leftColumn = runs.filter(({ x }) => x < 0).map(({ text }) => text);
+  expect(leftColumn.join('')).toBe('ヨーステン');
+});
+
 test('a small kana moves to the top right of its cell', () => {
   const [small, regular] = ['ュ', 'ユ'].map((text) => typesetName(text, TALL_AREA).runs[0]);
   expect([small.x > regular.x, small.y < regular.y]).toEqual([true, true]);

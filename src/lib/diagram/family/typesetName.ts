@@ -14,10 +14,12 @@ export interface TypesetName {
 }
 
 const MAX_FONT_SIZE = 16;
+const MAX_TWO_LINE_FONT_SIZE = 14;
 const MIN_FONT_SIZE = 11;
 const MAX_SINGLE_COLUMN_LENGTH = 6;
 const MAX_COLUMN_LENGTH = 7;
 const LINE_SPACING = 1.22;
+const WORD_BREAK_PATTERN = /^(.+?[・\s])(.+)$/;
 const ROTATED_PATTERN = /[ー－―‐〜～…＝=（）()「」『』【】［］[\]-]/;
 const SMALL_KANA_PATTERN = /[ぁぃぅぇぉっゃゅょゎァィゥェォッャュョヮヵヶ]/;
 const PUNCTUATION_PATTERN = /[、。]/;
@@ -33,26 +35,39 @@ function getCornerShiftInEm(character: string): number {
   return SMALL_KANA_PATTERN.test(character) ? 0.12 : 0;
 }
 
-/** Sets one glyph under the other, in one column or in two from right to left. */
-function typesetColumns(name: string, height: number): TypesetName {
-  const characters = [...name.replace(/\s/g, '')];
+/** Returns one column, or two that break between words if both then fit. */
+function splitIntoColumns(name: string): string[][] {
+  const toCharacters = (text: string): string[] => [...text.replace(/\s/g, '')];
+  const characters = toCharacters(name);
+  if (characters.length <= MAX_SINGLE_COLUMN_LENGTH) return [characters];
+
+  const words = name.match(WORD_BREAK_PATTERN)?.slice(1).map(toCharacters);
+  if (words?.every(({ length }) => length <= MAX_COLUMN_LENGTH)) return words;
+
   const capacity = 2 * MAX_COLUMN_LENGTH;
   if (characters.length > capacity) characters.splice(capacity - 1, Infinity, '…');
+  const breakIndex = Math.ceil(characters.length / 2);
+  return [characters.slice(0, breakIndex), characters.slice(breakIndex)];
+}
 
-  const columnCount = characters.length > MAX_SINGLE_COLUMN_LENGTH ? 2 : 1;
-  const rowCount = Math.ceil(characters.length / columnCount);
-  const fontSize = Math.min(MAX_FONT_SIZE - 2 * (columnCount - 1), Math.floor(height / rowCount));
+/** Sets one glyph under the other, in columns from right to left. */
+function typesetColumns(name: string, height: number): TypesetName {
+  const columns = splitIntoColumns(name);
+  const rowCount = Math.max(...columns.map(({ length }) => length));
+  const maxFontSize = columns.length === 1 ? MAX_FONT_SIZE : MAX_TWO_LINE_FONT_SIZE;
+  const fontSize = Math.min(maxFontSize, Math.floor(height / rowCount));
   const rowHeight = Math.min(fontSize * LINE_SPACING, height / rowCount);
-  const runs = characters.map((text, index) => {
-    const shift = getCornerShiftInEm(text) * fontSize;
-    const columnIndex = Math.floor(index / rowCount);
-    return {
-      text,
-      x: ((columnCount - 1) / 2 - columnIndex) * fontSize * LINE_SPACING + shift,
-      y: ((index % rowCount) - (rowCount - 1) / 2) * rowHeight - shift,
-      isRotated: ROTATED_PATTERN.test(text),
-    };
-  });
+  const runs = columns.flatMap((characters, columnIndex) =>
+    characters.map((text, rowIndex) => {
+      const shift = getCornerShiftInEm(text) * fontSize;
+      return {
+        text,
+        x: ((columns.length - 1) / 2 - columnIndex) * fontSize * LINE_SPACING + shift,
+        y: (rowIndex - (rowCount - 1) / 2) * rowHeight - shift,
+        isRotated: ROTATED_PATTERN.test(text),
+      };
+    }),
+  );
   return { fontSize, runs };
 }
 
@@ -63,7 +78,10 @@ function typesetLines(name: string, length: number, isRotated: boolean): Typeset
     length / Math.max(...wordWidthsInEm),
     (1.6 * length) / estimateTextWidth(name, 1),
   );
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE - 2, Math.floor(fittingSize)));
+  const fontSize = Math.max(
+    MIN_FONT_SIZE,
+    Math.min(MAX_TWO_LINE_FONT_SIZE, Math.floor(fittingSize)),
+  );
   const lines = wrapText(name, fontSize, length);
   const runs = lines.map((text, index) => {
     const offset = (index - (lines.length - 1) / 2) * fontSize * LINE_SPACING;

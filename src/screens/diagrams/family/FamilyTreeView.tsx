@@ -54,9 +54,9 @@ export function FamilyTreeView({ content, rootId, focusId }: FamilyTreeViewProps
   });
 
   // A new layout can move every card, so the camera follows the selected one.
-  const followSelection = useEffectEvent((bounds: Bounds) => {
-    if (cameraControl.restingCamera) cameraControl.frameScene(bounds, selectedCard);
-  });
+  const followSelection = useEffectEvent((bounds: Bounds) =>
+    cameraControl.frameScene(bounds, selectedCard),
+  );
   useEffect(() => followSelection(scene.bounds), [scene]);
 
   const renderScene = useCallback(

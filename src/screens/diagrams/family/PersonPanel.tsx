@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -57,7 +57,12 @@ export function PersonPanel({ card, onMakeRoot, onRelativeAdded }: PersonPanelPr
           <Chip glyph={LocateFixed} label={t('diagrams.makeRoot')} onPress={onMakeRoot} />
         )}
       </View>
-      <View style={[styles.row, styles.buttons]}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.row, styles.buttons]}
+      >
         {RELATIVE_ROLES.map((role) => (
           <Button
             key={role}
@@ -70,7 +75,7 @@ export function PersonPanel({ card, onMakeRoot, onRelativeAdded }: PersonPanelPr
             style={styles.button}
           />
         ))}
-      </View>
+      </ScrollView>
       {pickingRole && (
         <RecordPickerSheet
           kinds={['warlord']}
@@ -103,6 +108,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
-  buttons: { flexWrap: 'wrap', paddingVertical: spacing.xs },
+  buttons: { flexGrow: 1, paddingVertical: spacing.xs },
   button: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: 6 },
 });

@@ -6,6 +6,7 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { Notice } from '@/components/Notice';
 import { RecordPickerSheet } from '@/components/pickers/RecordPickerSheet';
 import { RelationPair, type RelationEnd } from '@/components/relations/RelationPair';
+import { DiscardSheet } from '@/components/sheets/DiscardSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useSaveRelations } from '@/hooks/diagrams/useSaveRelations';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -54,6 +55,7 @@ export function RelativeSheet(props: RelativeSheetProps): ReactNode {
   const [subtype, setSubtype] = useState<RelationSubtype>(null);
   const [partner, setPartner] = useState<WarlordChoice | null>(null);
   const [isPicking, setIsPicking] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { data: links } = useDatabaseQuery(['relatives', person.id], (database) =>
     readWarlordLinks(database, person.id),
   );
@@ -75,12 +77,15 @@ export function RelativeSheet(props: RelativeSheetProps): ReactNode {
     partnerId: partner?.id,
   });
 
+  const additions = [relative, partner]
+    .flatMap((choice) => choice?.additions ?? [])
+    .reduce(concatNotebooks, createNotebook());
+  const hasTypedName = additions.records.warlord.length > 0;
+
   const saveRelative = (): void =>
     saveChange({
       relations: plan.map((fields) => createRelation(createIdentity(createId()), fields)),
-      additions: [relative, partner]
-        .flatMap((choice) => choice?.additions ?? [])
-        .reduce(concatNotebooks, createNotebook()),
+      additions,
     });
 
   const footer = (
@@ -93,7 +98,11 @@ export function RelativeSheet(props: RelativeSheetProps): ReactNode {
 
   return (
     <>
-      <Sheet title={title} footer={footer} onClose={onClose}>
+      <Sheet
+        title={title}
+        footer={footer}
+        onClose={() => (hasTypedName ? setIsDiscarding(true) : onClose())}
+      >
         <RelationPair relation={plan[0]} warlords={[person, relative]} />
         {(role === 'child' || options.length > 0) && (
           <FieldFrame label={t(role === 'child' ? 'diagrams.otherParent' : 'diagrams.marriedTo')}>
@@ -121,12 +130,13 @@ export function RelativeSheet(props: RelativeSheetProps): ReactNode {
           </ChipGroup>
         </FieldFrame>
       </Sheet>
+      {isDiscarding && <DiscardSheet onDiscard={onClose} onKeep={() => setIsDiscarding(false)} />}
       {isPicking && (
         <RecordPickerSheet
           kinds={['warlord']}
           title={t('diagrams.chooseWarlord')}
           excludedIds={[person.id, relative.id]}
-          onPick={([picked], additions) => picked && setPartner({ ...picked, additions })}
+          onPick={([picked], created) => picked && setPartner({ ...picked, additions: created })}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -1,21 +1,23 @@
+import Check from 'lucide-react-native/icons/check';
 import Move from 'lucide-react-native/icons/move';
 import Spline from 'lucide-react-native/icons/spline';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Icon, type Glyph } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/hooks/useLocalization';
-import { spacing } from '@/theme';
+import { createStyles, radii, spacing } from '@/theme';
 
 import { CanvasPanel } from '../CanvasControls';
 
 function HintLine({ glyph, text }: { glyph: Glyph; text: string }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.row}>
       <Icon glyph={glyph} color="accent" size={18} />
-      <Text variant="callout" maxFontSizeMultiplier={1.3} style={styles.fill}>
+      <Text variant="callout" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.fill}>
         {text}
       </Text>
     </View>
@@ -23,6 +25,7 @@ function HintLine({ glyph, text }: { glyph: Glyph; text: string }): ReactNode {
 }
 
 export function GestureHint({ onDismiss }: { onDismiss: () => void }): ReactNode {
+  const styles = useStyles();
   const { t } = useLocalization();
   return (
     <CanvasPanel>
@@ -31,14 +34,25 @@ export function GestureHint({ onDismiss }: { onDismiss: () => void }): ReactNode
           <HintLine glyph={Spline} text={t('diagrams.hintConnect')} />
           <HintLine glyph={Move} text={t('diagrams.hintMove')} />
         </View>
-        <Button label={t('diagrams.hintDismiss')} variant="plain" isCompact onPress={onDismiss} />
+        <IconButton
+          glyph={Check}
+          label={t('diagrams.hintDismiss')}
+          color="accent"
+          onPress={onDismiss}
+          style={styles.button}
+        />
       </View>
     </CanvasPanel>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
+  button: {
+    marginRight: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentMuted,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm, paddingLeft: spacing.sm, paddingVertical: spacing.sm },
   fill: { flex: 1 },
-});
+}));

@@ -69,7 +69,7 @@ export function RelationshipView({ content, focusId }: RelationshipViewProps): R
     editRelation(createRelation(identity, { kind: 'lordVassal', fromId, toId }), true);
   };
 
-  const isEmpty = editing.nodes.length === 0;
+  const isEmpty = scene.nodes.length === 0;
   return (
     <>
       <DiagramHeader

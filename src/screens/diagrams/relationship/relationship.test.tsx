@@ -99,7 +99,7 @@ test('the dismissed hint does not return after a restart', async () => {
   await restartApp(services);
   await openDiagram('Kai');
 
-  expect(screen.queryByText('Got it')).toBeNull();
+  expect(screen.queryByLabelText('Got it')).toBeNull();
 });
 
 test('year slider: all years is the default', async () => {
