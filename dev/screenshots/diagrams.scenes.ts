@@ -83,11 +83,15 @@ export const scenes: Scene[] = [
         'Large tree',
         'Large diagram',
       ]) {
-        while ((await page.getByText(name).count()) === 0) await scrollBy(page, 300);
+        while ((await page.getByText(name).count()) === 0) {
+          await scrollBy(page, 300);
+          await waitForCamera(page);
+        }
         await openDiagram(page, t, new RegExp(`^${name}`));
         await capture(name.toLowerCase().replace(' ', '-'));
         await tap(page, t('common.back'));
         await scrollBy(page, -2000);
+        await waitForCamera(page);
       }
     },
   },

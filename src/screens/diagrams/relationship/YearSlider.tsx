@@ -36,7 +36,13 @@ export function YearSlider({ range: { first, last }, year, onChange }: YearSlide
           >
             {year ?? `${first}–${last}`}
           </Text>
-          <Text variant="callout" color="textSecondary" numberOfLines={1} style={styles.era}>
+          <Text
+            variant="callout"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.era}
+          >
             {year === null ? t('diagrams.yearPrompt') : formatEraYear({ year })}
           </Text>
         </View>

@@ -28,19 +28,23 @@ export interface DiagramEditing {
 
 export function useDiagramEditing(diagram: Diagram): DiagramEditing {
   const [history, setHistory] = useState<Snapshot[]>([]);
-  const [pending, setPending] = useState<{ base: Diagram; nodes: DiagramNode[] } | null>(null);
+  const [editedNodes, setEditedNodes] = useState<DiagramNode[] | null>(null);
   const update = useUpdateDiagram(diagram.id);
   const restoration = useDatabaseMutation((database, { pairIds, relations }: RelationSnapshot) =>
     restoreRelations(database, pairIds, relations),
   );
-  const nodes = pending?.base === diagram ? pending.nodes : diagram.nodes;
+  const nodes = editedNodes ?? diagram.nodes;
 
-  // Another screen can change what a snapshot holds, and an undo must not overwrite that.
-  useFocusEffect(useCallback(() => () => setHistory([]), []));
+  // Another screen can change what this state holds, and an undo must not overwrite that.
+  const resetState = useCallback(() => {
+    setHistory([]);
+    setEditedNodes(null);
+  }, []);
+  useFocusEffect(resetState);
 
   const writeNodes = (newNodes: DiagramNode[], additions?: Notebook): void => {
-    setPending({ base: diagram, nodes: newNodes });
-    update.mutate({ changes: { nodes: newNodes }, additions }, { onError: () => setPending(null) });
+    setEditedNodes(newNodes);
+    update.mutate({ changes: { nodes: newNodes }, additions }, { onError: resetState });
   };
   const pushSnapshot = (snapshot: Snapshot): void =>
     setHistory((snapshots) => [...snapshots, snapshot]);

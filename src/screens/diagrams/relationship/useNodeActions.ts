@@ -12,6 +12,8 @@ import type { DiagramEditing } from './useDiagramEditing';
 
 /** Room around the outermost node centres for their names, which may not be loaded yet. */
 const NAME_MARGIN = { x: 64, y: 84 };
+/** In a larger diagram, the camera shows only what was added. */
+const MAX_FRAMED_NODE_COUNT = 20;
 
 export interface NodeActions {
   addNodes: (warlordIds: string[], options: { anchor?: Point; additions?: Notebook }) => void;
@@ -28,8 +30,8 @@ export function useNodeActions(
   relations: Relation[],
   { frameScene }: CameraControl,
 ): NodeActions {
-  const frameNodes = (shownNodes: DiagramNode[], focus?: Point): void =>
-    frameScene(inflateBounds(encloseBounds(shownNodes), NAME_MARGIN.x, NAME_MARGIN.y), focus);
+  const frameNodes = (shownNodes: Point[]): void =>
+    frameScene(inflateBounds(encloseBounds(shownNodes), NAME_MARGIN.x, NAME_MARGIN.y));
   const warlordIds = nodes.map(({ warlordId }) => warlordId);
 
   const arrangement = useMutation({
@@ -47,7 +49,8 @@ export function useNodeActions(
     addNodes: (newIds, { anchor, additions }) => {
       const newNodes = appendNodes(nodes, newIds, anchor);
       changeNodes(newNodes, additions);
-      frameNodes(newNodes, anchor ?? newNodes.at(-1));
+      const addedPoints = [...newNodes.slice(nodes.length), ...(anchor ? [anchor] : [])];
+      frameNodes(newNodes.length <= MAX_FRAMED_NODE_COUNT ? newNodes : addedPoints);
     },
     moveNode: (movedId, position) =>
       changeNodes(
