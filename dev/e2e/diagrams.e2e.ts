@@ -116,7 +116,8 @@ test('a pinch zooms around the fingers', async () => {
   const page = await openSampleDiagram();
   const focus = await getNodeCenter(page, '上杉謙信');
   const width = await getDiscWidth(page);
-  await pinch(page, focus, 2, { stepCount: 30 });
+  // The recogniser ignores the first 45 points by which the fingers move apart.
+  await pinch(page, focus, 3, { stepCount: 30 });
   await waitForCamera(page);
 
   assertNear(await getNodeCenter(page, '上杉謙信'), focus, 12);
