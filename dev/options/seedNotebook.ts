@@ -6,6 +6,7 @@ import type { Notebook } from '@/lib/domain/notebook';
 import type { Services } from '@/lib/services/Services';
 
 import { createLongContentNotebook } from '../fakes/createLongContentNotebook';
+import { generateDiagramNotebook } from '../fakes/generateDiagramNotebook';
 import { generateNotebook } from '../fakes/generateNotebook';
 import { addSamplePhotos, addThumbnails } from '../fakes/photos/addSamplePhotos';
 import { createSampleNotebook } from '../fakes/sample/createSampleNotebook';
@@ -14,6 +15,7 @@ const DEFAULT_WARLORD_COUNT = 10_000;
 
 async function createSeed(services: Services, options: URLSearchParams): Promise<Notebook> {
   if (options.get('notebook') === 'long') return createLongContentNotebook();
+  if (options.get('notebook') === 'diagrams') return generateDiagramNotebook();
   const isLarge = options.get('notebook') === 'large';
   const notebook = isLarge
     ? generateNotebook(Number(options.get('size') ?? DEFAULT_WARLORD_COUNT))
@@ -28,7 +30,7 @@ async function createSeed(services: Services, options: URLSearchParams): Promise
   return { ...notebook, records: { ...notebook.records, journalEntry } };
 }
 
-/** `notebook=sample`, `long`, or `large` with `size` warlords, fills a notebook that is empty. */
+/** `notebook=sample`, `long`, `diagrams`, or `large` with `size` warlords, fills an empty notebook. */
 export async function seedNotebook(services: Services, options: URLSearchParams): Promise<void> {
   if (!options.has('notebook')) return;
 
