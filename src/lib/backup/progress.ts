@@ -1,4 +1,5 @@
-const REPORT_INTERVAL_MS = 50;
+/** Each report waits for a timer, which on Android takes up to a frame. */
+const REPORT_INTERVAL_MS = 100;
 const BATCH_SIZE = 250;
 
 export type ProgressPhase =

@@ -199,7 +199,7 @@ export const ja: Translation<typeof en> = {
     action: 'バックアップを書き出す',
     running: '書き出し中',
     failed: '書き出せませんでした',
-    ready: 'バックアップができました',
+    ready: '保存の準備ができました',
     notSavedYet: 'クラウドストレージやパソコンなど、アプリの外に保存してください。',
     parts: '{{count}}個のファイルに分かれています。読み込みにはすべて必要です。',
     missingPhotos: '写真{{count}}枚が端末に見つからず、バックアップに含まれていません：{{titles}}',
@@ -312,10 +312,10 @@ export const ja: Translation<typeof en> = {
   },
   deleteAll: {
     action: 'すべてのデータを削除',
-    title: 'すべてのデータを削除しますか？',
+    title: 'すべて削除しますか？',
     message:
       'この端末にある項目、図、写真、下書き、復元ポイントをすべて削除します。書き出したバックアップがなければ、元に戻せません。',
-    exportFirst: '先にバックアップを書き出す',
+    exportFirst: '先にバックアップする',
     acknowledge: '取り消せないことを理解しました',
     confirm: 'すべて削除する',
     failed: '削除を完了できませんでした。もう一度お試しください。',
