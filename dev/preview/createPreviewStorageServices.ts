@@ -36,7 +36,7 @@ export async function createPreviewStorageServices(): Promise<StorageServices> {
   const cacheFiles = await createBrowserFileStore();
   const openConnection = (fileName: string): Promise<SQLiteDatabase> =>
     fileName === DATABASE_FILE_NAME
-      ? openDatabaseAsync(fileName)
+      ? openDatabaseAsync(fileName, { useNewConnection: true })
       : openStoredDatabase(documentFiles, fileName);
 
   return {
