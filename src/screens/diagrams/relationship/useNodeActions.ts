@@ -4,7 +4,6 @@ import type { CameraControl } from '@/hooks/diagrams/useCamera';
 import { encloseBounds, inflateBounds, type Point } from '@/lib/diagram/geometry';
 import { appendNodes } from '@/lib/diagram/relationship/appendNodes';
 import { arrangeNodes } from '@/lib/diagram/relationship/arrangeNodes';
-import type { DiagramNode } from '@/lib/domain/diagram';
 import type { Notebook } from '@/lib/domain/notebook';
 import type { Relation } from '@/lib/domain/relation';
 
