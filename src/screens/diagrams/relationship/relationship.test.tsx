@@ -129,4 +129,5 @@ test('year slider: the exported image carries the year', async () => {
   await press('Export image');
 
   expect(screen.getByText('1572 · 元亀3年', { includeHiddenElements: true })).toBeOnTheScreen();
+  await screen.findByLabelText('Preview of the image');
 });
