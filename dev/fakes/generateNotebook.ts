@@ -1,3 +1,4 @@
+import type { Diagram } from '@/lib/domain/diagram';
 import type { HistDate } from '@/lib/domain/histDate';
 import { createNotebook, type Notebook } from '@/lib/domain/notebook';
 import { JOURNAL_ENTRY_TYPES } from '@/lib/domain/records/journalEntry';
@@ -5,7 +6,7 @@ import type { RecordByKind } from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
 import type { Relation } from '@/lib/domain/relation';
 
-import { buildAlias, buildRecord, buildRelation, buildTag } from './buildRecords';
+import { buildAlias, buildIdentity, buildRecord, buildRelation, buildTag } from './buildRecords';
 import { createRandom } from './createRandom';
 
 const SURNAMES = `織田:おだ 武田:たけだ 上杉:うえすぎ 北条:ほうじょう 毛利:もうり 島津:しまづ 伊達:だて 真田:さなだ
@@ -22,6 +23,7 @@ const SENTENCES = [
   'The chronicles disagree about what happened next.',
 ];
 const TAG_COUNT = 40;
+const DIAGRAM_NODE_COUNT = 30;
 const TIE_KINDS = ['lordVassal', 'alliance', 'hostility'] as const;
 
 function parseWords(list: string): { kanji: string; kana: string }[] {
@@ -165,5 +167,34 @@ export function generateNotebook(warlordCount: number, seed = 1): Notebook {
       : [tie];
   });
 
-  return createNotebook({ tags, warlord, castle, battle, event, work, journalEntry, relations });
+  const diagramFields = { rootWarlordId: null, maxDistance: 3, nodes: [] };
+  const nodes = warlord
+    .slice(0, DIAGRAM_NODE_COUNT)
+    .map(({ id }, index) => ({
+      warlordId: id,
+      x: 150 * (index % 5),
+      y: 170 * Math.floor(index / 5),
+    }));
+  const diagrams: Diagram[] = [
+    { ...buildIdentity('diagram-0'), ...diagramFields, name: 'Ties', type: 'relationship', nodes },
+    {
+      ...buildIdentity('diagram-1'),
+      ...diagramFields,
+      name: 'Lineage',
+      type: 'family',
+      rootWarlordId: 'warlord-0',
+    },
+  ];
+
+  return createNotebook({
+    tags,
+    warlord,
+    castle,
+    battle,
+    event,
+    work,
+    journalEntry,
+    relations,
+    diagrams,
+  });
 }
