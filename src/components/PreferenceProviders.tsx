@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
+import { LocalizationContext } from '@/hooks/useLocalization';
 import { usePreference } from '@/hooks/usePreference';
 import { useServices } from '@/hooks/useServices';
 import { createI18n, resolveLanguage } from '@/lib/i18n/createI18n';
@@ -13,7 +14,9 @@ export function LanguageProvider({ children }: { children: ReactNode }): ReactNo
   const [preference] = usePreference('language');
   const language = resolveLanguage(preference, getLanguageCodes());
   const i18n = useMemo(() => createI18n(language), [language]);
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  const { t } = useTranslation(undefined, { i18n });
+  const localization = useMemo(() => ({ t, language }), [t, language]);
+  return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {

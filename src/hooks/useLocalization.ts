@@ -1,8 +1,12 @@
-import { useTranslation } from 'react-i18next';
+import { createContext } from 'react';
 
 import type { Localization } from '@/lib/i18n/describeRecord';
 
+import { useRequiredContext } from './useRequiredContext';
+
+/** `useTranslation` copies the i18next instance for each caller, which is too slow for list rows. */
+export const LocalizationContext = createContext<Localization | null>(null);
+
 export function useLocalization(): Localization {
-  const { t, i18n } = useTranslation();
-  return { t, language: i18n.language === 'ja' ? 'ja' : 'en' };
+  return useRequiredContext(LocalizationContext, 'LocalizationContext');
 }

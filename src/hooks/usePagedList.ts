@@ -1,5 +1,7 @@
 import {
+  hashKey,
   keepPreviousData,
+  replaceEqualDeep,
   useQuery,
   useQueryClient,
   type QueryKey,
@@ -33,6 +35,14 @@ function getPageQuery<Row>(
   };
 }
 
+/** A reload brings a new but equivalent source, for which every row would render again. */
+function reusePreviousSource(previousData: unknown, nextData: unknown): unknown {
+  const previous = previousData as PagedList<unknown> | undefined;
+  const next = nextData as PagedList<unknown>;
+  if (!previous || hashKey(previous.source.key) !== hashKey(next.source.key)) return next;
+  return replaceEqualDeep(previous, { ...next, source: previous.source });
+}
+
 /** Loads the sections together with the first page, so that a list never opens on blank rows. */
 export function usePagedList<Row>(source: ListSource<Row>): UseQueryResult<PagedList<Row>> {
   const database = useDatabase();
@@ -45,6 +55,7 @@ export function usePagedList<Row>(source: ListSource<Row>): UseQueryResult<Paged
       return { source, sections };
     },
     placeholderData: keepPreviousData,
+    structuralSharing: reusePreviousSource,
   });
 }
 

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -86,8 +87,7 @@ function getItemType(item: Item): string {
   return typeof item;
 }
 
-/** A virtualised list that loads only the pages around the visible rows. */
-export function PagedListView<Row>({
+function UnmemoizedPagedListView<Row>({
   list: { source, sections },
   renderRow,
   renderSectionHeader,
@@ -145,3 +145,6 @@ export function PagedListView<Row>({
     />
   );
 }
+
+/** A virtualised list that loads only the pages around the visible rows. */
+export const PagedListView = memo(UnmemoizedPagedListView) as typeof UnmemoizedPagedListView;

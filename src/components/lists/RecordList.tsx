@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasRecords } from '@/hooks/useHasRecords';
@@ -8,9 +8,9 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { usePagedList, type PagedList } from '@/hooks/usePagedList';
 import { useRecordNavigation } from '@/hooks/useRecordNavigation';
 import { useSearchText } from '@/hooks/useSearchText';
+import { useShownSearch } from '@/hooks/useShownSearch';
 import type { ListSection, ListSource } from '@/lib/database/queries/listSource';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
-import { parseSearchQuery } from '@/lib/domain/search';
 import { spacing } from '@/theme';
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from '../AddButton';
@@ -54,7 +54,7 @@ export function RecordList<Row>(props: RecordListProps<Row>): ReactNode {
   const { data: hasRecords = true } = useHasRecords(kind);
   const query = usePagedList(props.createSource(debouncedText));
 
-  const searchTerms = useMemo(() => parseSearchQuery(debouncedText), [debouncedText]);
+  const { text: shownText, terms: searchTerms } = useShownSearch(debouncedText, query);
   const renderMatchedRow = useCallback(
     (row: Row) => renderRow(row, searchTerms),
     [renderRow, searchTerms],
@@ -68,10 +68,10 @@ export function RecordList<Row>(props: RecordListProps<Row>): ReactNode {
   const renderList = (list: PagedList<Row>): ReactNode =>
     list.sections.length === 0 ? (
       <NoResults
-        searchText={debouncedText}
+        searchText={shownText}
         onClearSearch={() => setText('')}
         onClearFilters={onClearFilters}
-        onAdd={() => openEditor(kind, { name: debouncedText })}
+        onAdd={() => openEditor(kind, { name: shownText })}
       />
     ) : (
       <View style={styles.fill}>
@@ -80,17 +80,15 @@ export function RecordList<Row>(props: RecordListProps<Row>): ReactNode {
           list={list}
           renderRow={renderMatchedRow}
           renderSectionHeader={props.renderSectionHeader}
-          header={debouncedText === '' ? props.header : undefined}
+          header={shownText === '' ? props.header : undefined}
           bottomPadding={ADD_BUTTON_CLEARANCE}
         />
-        {props.hasSectionIndex &&
-          !query.isPlaceholderData &&
-          list.sections.length >= MIN_INDEXED_SECTION_COUNT && (
-            <SectionIndex
-              labels={list.sections.map((section) => section.key)}
-              onSelect={(sectionIndex) => listRef.current?.scrollToSection(sectionIndex)}
-            />
-          )}
+        {list.sections.length >= MIN_INDEXED_SECTION_COUNT && props.hasSectionIndex && (
+          <SectionIndex
+            labels={list.sections.map((section) => section.key)}
+            onSelect={(sectionIndex) => listRef.current?.scrollToSection(sectionIndex)}
+          />
+        )}
         <AddButton onPress={() => openEditor(kind)} />
       </View>
     );

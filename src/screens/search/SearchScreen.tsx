@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { QueryView } from '@/components/states/QueryView';
 import { useLocalization } from '@/hooks/useLocalization';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSearchText } from '@/hooks/useSearchText';
+import { useShownSearch } from '@/hooks/useShownSearch';
 import { createGlobalSearchSource, type SearchResult } from '@/lib/database/queries/globalSearch';
 import { parseSearchQuery } from '@/lib/domain/search';
 import { spacing } from '@/theme';
@@ -22,21 +23,22 @@ import { SearchResultRow } from './SearchResultRow';
 
 interface SearchResultsProps {
   searchText: string;
-  terms: string[];
   onClear: () => void;
 }
 
-function SearchResults({ searchText, terms, onClear }: SearchResultsProps): ReactNode {
+function SearchResults({ searchText, onClear }: SearchResultsProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const query = usePagedList(createGlobalSearchSource(searchText));
+  const { text, terms } = useShownSearch(searchText, query);
   const renderRow = useCallback(
     (result: SearchResult) => <SearchResultRow result={result} terms={terms} />,
     [terms],
   );
   return (
-    <QueryView query={usePagedList(createGlobalSearchSource(searchText))}>
+    <QueryView query={query}>
       {(list) =>
         list.sections.length === 0 ? (
-          <NoResults searchText={searchText} onClearSearch={onClear} />
+          <NoResults searchText={text} onClearSearch={onClear} />
         ) : (
           <PagedListView
             list={list}
@@ -53,7 +55,6 @@ function SearchResults({ searchText, terms, onClear }: SearchResultsProps): Reac
 export function SearchScreen(): ReactNode {
   const { t } = useLocalization();
   const { text, debouncedText, setText } = useSearchText();
-  const terms = useMemo(() => parseSearchQuery(debouncedText), [debouncedText]);
   return (
     <Screen>
       <View style={styles.header}>
@@ -67,8 +68,8 @@ export function SearchScreen(): ReactNode {
         />
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {terms.length > 0 ? (
-          <SearchResults searchText={debouncedText} terms={terms} onClear={() => setText('')} />
+        {parseSearchQuery(debouncedText).length > 0 ? (
+          <SearchResults searchText={debouncedText} onClear={() => setText('')} />
         ) : (
           <EmptyState
             illustration="lantern"
