@@ -53,7 +53,8 @@ export function Scrubber({
   return (
     <View
       accessible
-      role="slider"
+      // Unlike role="slider", this gives the view the adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={stopLabels[currentIndex]}
       accessibilityActions={ADJUST_ACTIONS}
