@@ -26,7 +26,7 @@ export function Card({ isDivided, isFetched, children, style, ...props }: CardPr
   );
 }
 
-export function Divider(): ReactNode {
+function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
 

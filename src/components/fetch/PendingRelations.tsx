@@ -29,7 +29,9 @@ function getRole({ kind, subtype }: Relation): Role {
 export function PendingRelations({ warlordId }: { warlordId: string }): ReactNode {
   const { t } = useLocalization();
   const { additions, updateAdditions } = useEditorContext();
-  const { relations } = additions;
+  const relations = additions.relations.filter(
+    ({ fromId, toId }) => fromId === warlordId || toId === warlordId,
+  );
   const getOtherId = ({ fromId, toId }: Relation): string => (fromId === warlordId ? toId : fromId);
   const otherIds = [...new Set(relations.map(getOtherId))];
   const warlords = useLinkedWarlords(otherIds);
@@ -64,6 +66,7 @@ export function PendingRelations({ warlordId }: { warlordId: string }): ReactNod
     );
   };
 
+  if (relations.length === 0) return null;
   return (
     <FieldFrame label={t('fetch.pendingRelations')} isFetched>
       <Card isFetched style={styles.card}>

@@ -49,7 +49,7 @@ export function formatAgeAtDeath({ birthDate, deathDate }: Lifespan, t: TFunctio
   });
 }
 
-export function formatTopCastleNumber(number: number | null, t: TFunction): string {
+function formatTopCastleNumber(number: number | null, t: TFunction): string {
   if (number === null) return '';
   const isContinued = number > TOP_CASTLE_LIST_SIZE;
   return t(isContinued ? 'records.continuedTopCastleNumber' : 'records.topCastleNumber', {
