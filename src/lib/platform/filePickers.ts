@@ -7,6 +7,12 @@ import type { PickedDirectory, PickedFile } from '@/lib/services/StorageServices
 /** The codes of expo-file-system's cancellation exceptions on iOS and on Android. */
 const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
+async function copyDocument(source: File, destination: File): Promise<void> {
+  await source.copy(destination);
+  // A cloud provider can deliver a pipe. Android reports its size as 0, and `copy` trusts that.
+  if (destination.size === 0) destination.write(await source.bytes());
+}
+
 export async function pickFiles(): Promise<PickedFile[]> {
   // Android would copy on its main thread. iOS hands over a temporary file that expo-file-system
   // may not read, and clones it into the cache at no cost.
@@ -16,16 +22,22 @@ export async function pickFiles(): Promise<PickedFile[]> {
     multiple: true,
     copyToCacheDirectory: isCopiedByPicker,
   });
-  return (assets ?? []).map(({ name, size = 0, uri }) => ({
+  return (assets ?? []).map(({ name, size, uri }) => ({
     name,
-    size,
+    size: size ?? 0,
     async storeInCache(path) {
       const destination = new File(Paths.cache, path);
       destination.parentDirectory.create({ intermediates: true, idempotent: true });
       const source = new File(uri);
-      await (isCopiedByPicker ? source.move(destination) : source.copy(destination));
+      await (isCopiedByPicker ? source.move(destination) : copyDocument(source, destination));
     },
   }));
+}
+
+/** On Android a child's URI is assigned by the document provider, so it cannot be joined. */
+async function deleteChild(directory: Directory, name: string): Promise<void> {
+  const child = directory.list().find((entry) => entry.name === name);
+  child?.delete();
 }
 
 async function saveFile(directory: Directory, cachePath: string): Promise<void> {
@@ -33,9 +45,8 @@ async function saveFile(directory: Directory, cachePath: string): Promise<void> 
   try {
     await source.copy(directory, { overwrite: true });
   } catch (error) {
-    // On Android a child's URI is assigned by the document provider, so it cannot be joined.
-    const partialFile = directory.list().find((entry) => entry.uri.endsWith(source.name));
-    partialFile?.delete();
+    // A failed clean-up must not hide the cause, such as a full disk.
+    await deleteChild(directory, source.name).catch(() => undefined);
     throw error;
   }
 }
