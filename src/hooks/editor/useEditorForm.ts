@@ -14,10 +14,12 @@ import type { EditorSeed } from './useEditorSeed';
 
 type ExtraContent = Omit<EditorContent, 'values'>;
 
-export interface EditorForm {
+export interface EditorForm<Kind extends RecordKind = RecordKind> {
   form: UseFormReturn;
   context: EditorContextValue;
   isDirty: boolean;
+  /** The stored record that the content was derived from. */
+  baseRecord: Draft<Kind>['baseRecord'];
   draftWriter: DraftWriter;
   /** The task given to `deferSave`, until it ends. */
   pendingTask: Promise<boolean> | null;
@@ -25,9 +27,9 @@ export interface EditorForm {
 
 /** Holds an editor's content, starting from `resumedDraft` if given, and keeps its draft stored. */
 export function useEditorForm<Kind extends RecordKind>(
-  { kind, recordId, values, storedUpdatedAt }: EditorSeed<Kind>,
+  { kind, recordId, values, storedRecord }: EditorSeed<Kind>,
   resumedDraft: Draft<Kind> | null,
-): EditorForm {
+): EditorForm<Kind> {
   const schema = recordDefinitions[kind].schema as z.ZodType<FieldValues, FieldValues>;
   const form = useForm<FieldValues>({
     resolver: zodResolver(schema),
@@ -42,12 +44,12 @@ export function useEditorForm<Kind extends RecordKind>(
   const hasNewRelations = extraContent.additions.relations.length > 0;
   const isDirty = form.formState.isDirty || hasNewRelations || resumedDraft !== null;
 
+  const baseRecord = resumedDraft ? resumedDraft.baseRecord : storedRecord;
   const draftWriter = useDraftWriter({ kind, recordId }, () => {
     const content = { ...extraContent, values: form.getValues() } as EditorContent;
     const isUnchanged = JSON.stringify(content.values) === JSON.stringify(values);
     if (isUnchanged && !hasNewRelations) return null;
-    const baseUpdatedAt = resumedDraft ? resumedDraft.baseUpdatedAt : storedUpdatedAt;
-    return { kind, recordId, baseUpdatedAt, content };
+    return { kind, recordId, baseRecord, content };
   });
   const { scheduleWrite, writeNow } = draftWriter;
 
@@ -84,5 +86,5 @@ export function useEditorForm<Kind extends RecordKind>(
     };
   }, [extraContent, scheduleWrite, writeNow]);
 
-  return { form, context, isDirty, draftWriter, pendingTask };
+  return { form, context, isDirty, baseRecord, draftWriter, pendingTask };
 }

@@ -4,7 +4,11 @@ import { useId } from 'react';
 import { readResumableDraft, type ResumableDraft } from '@/lib/database/repositories/drafts';
 import { readRecord } from '@/lib/database/repositories/records';
 import { createIdentity } from '@/lib/domain/fieldSchemas';
-import { recordDefinitions, type InputByKind } from '@/lib/domain/records/recordDefinitions';
+import {
+  recordDefinitions,
+  type InputByKind,
+  type RecordByKind,
+} from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
 import type { EditorParams } from '@/lib/navigation/routes';
 
@@ -17,7 +21,8 @@ export interface EditorSeed<Kind extends RecordKind> {
   /** The record that the editor was opened for, or null for a new one. */
   recordId: string | null;
   values: InputByKind[Kind];
-  /** The stored record's `updatedAt`, or null if there is no stored record. */
+  /** Null for a new record, and for the draft of a deleted one. */
+  storedRecord: RecordByKind[Kind] | null;
   storedUpdatedAt: string | null;
   draft: ResumableDraft<Kind> | null;
 }
@@ -42,7 +47,14 @@ export function useEditorSeed<Kind extends RecordKind>(
         ...recordDefinitions[kind].create(createIdentity(id ?? createId()), name),
         ...initialValues,
       };
-      return { kind, recordId, values, storedUpdatedAt: record?.updatedAt ?? null, draft };
+      return {
+        kind,
+        recordId,
+        values,
+        storedRecord: record,
+        storedUpdatedAt: record?.updatedAt ?? null,
+        draft,
+      };
     },
     { staleTime: 'static', gcTime: 0 },
   );

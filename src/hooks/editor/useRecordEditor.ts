@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { saveRecord } from '@/lib/database/commands/saveRecord';
+import { saveRecord, type SaveRequest } from '@/lib/database/commands/saveRecord';
 import type { Draft } from '@/lib/domain/draft';
 import { recordDefinitions, type RecordByKind } from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
@@ -11,6 +11,8 @@ import { useServices } from '../useServices';
 import { useEditorExit } from './useEditorExit';
 import { useEditorForm, type EditorForm } from './useEditorForm';
 import type { EditorSeed } from './useEditorSeed';
+
+type SaveVariables<Kind extends RecordKind> = Pick<SaveRequest<Kind>, 'record' | 'baseRecord'>;
 
 /** A question that the editor waits on. */
 export interface EditorPrompt {
@@ -32,9 +34,12 @@ export function useRecordEditor<Kind extends RecordKind>(
   seed: EditorSeed<Kind>,
   resumedDraft: Draft<Kind> | null,
 ): RecordEditor {
-  const { kind, recordId, storedUpdatedAt } = seed;
+  const { kind, recordId } = seed;
   const { playHaptic } = useServices();
-  const { form, context, isDirty, draftWriter, pendingTask } = useEditorForm(seed, resumedDraft);
+  const { form, context, isDirty, baseRecord, draftWriter, pendingTask } = useEditorForm(
+    seed,
+    resumedDraft,
+  );
   const [isSaveDeferred, setIsSaveDeferred] = useState(false);
   const [prompt, setPrompt] = useState<EditorPrompt | null>(null);
   // State would lag behind the second tap of a double tap.
@@ -56,43 +61,43 @@ export function useRecordEditor<Kind extends RecordKind>(
     }),
   );
 
+  const resumeEditing = (): void => {
+    hasSaveStarted.current = false;
+    draftWriter.scheduleWrite();
+  };
   const saveMutation = useDatabaseMutation(
-    (database, record: RecordByKind[Kind]) =>
+    (database, variables: SaveVariables<Kind>) =>
       saveRecord(database, {
+        ...variables,
         kind,
-        record,
         additions: context.additions,
         draft: { kind, recordId },
       }),
     {
-      onSuccess: (_, { id }) => {
+      onSuccess: (outcome, { record }) => {
+        if (outcome === 'outdated') {
+          resumeEditing();
+          showPrompt('overwrite', () => saveOnce({ record }));
+          return;
+        }
         void draftWriter.removeDraft();
         playHaptic('impact');
-        exit.exitToDetail({ kind, id });
+        exit.exitToDetail({ kind, id: record.id });
       },
-      onError: () => {
-        hasSaveStarted.current = false;
-        draftWriter.scheduleWrite();
-      },
+      onError: resumeEditing,
     },
   );
-
-  const saveOnce = (record: RecordByKind[Kind]): void => {
+  function saveOnce(variables: SaveVariables<Kind>): void {
     if (hasSaveStarted.current) return;
     hasSaveStarted.current = true;
     draftWriter.cancelWrite();
-    saveMutation.mutate(record);
-  };
+    saveMutation.mutate(variables);
+  }
 
   const deleteMutation = useDeleteRecord(() => {
     void draftWriter.removeDraft();
     exit.exitDeleted(seed.values.id);
   });
-
-  const isDraftOutdated =
-    resumedDraft !== null &&
-    storedUpdatedAt !== null &&
-    resumedDraft.baseUpdatedAt !== storedUpdatedAt;
 
   const submitForm = async (onInvalid: () => void): Promise<void> => {
     if (pendingTask) {
@@ -101,11 +106,10 @@ export function useRecordEditor<Kind extends RecordKind>(
       setIsSaveDeferred(false);
       if (!isTaskComplete) return;
     }
-    await form.handleSubmit((values) => {
-      const save = (): void => saveOnce(values as RecordByKind[Kind]);
-      if (isDraftOutdated) showPrompt('overwrite', save);
-      else save();
-    }, onInvalid)();
+    await form.handleSubmit(
+      (values) => saveOnce({ record: values as RecordByKind[Kind], baseRecord }),
+      onInvalid,
+    )();
   };
 
   return {

@@ -174,7 +174,7 @@ describe('Replace', () => {
     const phone = await createPhone(createNotebook({ warlord }));
     for (const recordId of ['A', null]) {
       const content = { values: warlord[0], additions: createNotebook(), fetchedFields: [] };
-      await writeDraft(phone.database, { kind: 'warlord', recordId, baseUpdatedAt: null, content });
+      await writeDraft(phone.database, { kind: 'warlord', recordId, baseRecord: null, content });
     }
     await importArchives(phone, await exportArchives(await createPhone()), 'replace');
 

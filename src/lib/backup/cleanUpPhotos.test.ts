@@ -30,7 +30,7 @@ function writePhotoDraft(database, values) {
   return writeDraft(database, {
     kind: 'journalEntry',
     recordId: null,
-    baseUpdatedAt: null,
+    baseRecord: null,
     content: { values },
   });
 }

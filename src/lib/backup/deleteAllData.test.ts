@@ -7,7 +7,7 @@ import { createRestorePoint, listRestorePoints } from './restorePoints/restorePo
 
 test('records, photos, drafts and restore points are removed', async () => {
   const { services, database } = await createPhone(buildLinkedNotebook());
-  await writeDraft(database, { kind: 'warlord', recordId: null, baseUpdatedAt: null, content: {} });
+  await writeDraft(database, { kind: 'warlord', recordId: null, baseRecord: null, content: {} });
   await createRestorePoint(services, 'daily');
   await deleteAllData(services, database);
 

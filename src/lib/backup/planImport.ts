@@ -1,8 +1,8 @@
 import { indexById } from '@/lib/domain/collections';
+import { isDeepEqual } from '@/lib/domain/isDeepEqual';
 import { createNotebook, type Notebook, type NotebookParts } from '@/lib/domain/notebook';
 import { RECORD_KINDS } from '@/lib/domain/records/recordKind';
 
-import { isDeepEqual } from './merge/isDeepEqual';
 import { mergeNotebooks, type MergeResult } from './merge/mergeNotebooks';
 import { createBatchRunner, type ReportProgress } from './progress';
 

@@ -15,6 +15,23 @@ export function listIds(ids: readonly string[]): RawBuilder<string> {
   return sql<string>`(select value from json_each(${JSON.stringify(ids)}))`;
 }
 
+type TableWithId = {
+  [Table in keyof Tables]: 'id' extends Column<Table> ? Table : never;
+}[keyof Tables];
+
+/** Returns those of `ids` that have no row in `table`. */
+export async function findMissingIds(
+  database: Database,
+  table: TableWithId,
+  ids: string[],
+): Promise<Set<string>> {
+  const missingIds = new Set(ids);
+  if (ids.length === 0) return missingIds;
+  const query = database.selectFrom(table).select('id').where('id', 'in', listIds(ids));
+  for (const { id } of await query.execute()) missingIds.delete(id);
+  return missingIds;
+}
+
 export function encodeDate(date: HistDate | null): string | null {
   return date && JSON.stringify(date);
 }
@@ -37,6 +54,9 @@ export async function upsertRows<Table extends keyof Tables>(
   const columnList = columns.map((column) => `"${column}"`).join(', ');
   const valueList = columns.map((_, index) => `value ->> ${index}`).join(', ');
   const updateList = columns.map((column) => `"${column}" = excluded."${column}"`).join(', ');
+  // Without a target, a conflict on a tag's key or a relation's pair would overwrite that other
+  // row. A table without `id` has no unique key besides its primary key.
+  const conflictTarget = columns.some((column) => column === 'id') ? '(id)' : '';
 
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     const batch = rows
@@ -45,7 +65,9 @@ export async function upsertRows<Table extends keyof Tables>(
     // SQLite's parser needs "where true" to tell ON CONFLICT from a join constraint.
     await sql`insert into ${sql.table(table)} (${sql.raw(columnList)})
       select ${sql.raw(valueList)} from json_each(${JSON.stringify(batch)}) where true
-      on conflict do update set ${sql.raw(updateList)}`.execute(database);
+      on conflict ${sql.raw(conflictTarget)} do update set ${sql.raw(updateList)}`.execute(
+      database,
+    );
   }
 }
 

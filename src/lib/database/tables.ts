@@ -75,7 +75,7 @@ export interface Tables {
     key: string;
     kind: RecordKind;
     recordId: string | null;
-    baseUpdatedAt: string | null;
+    baseRecord: string;
     content: JsonText;
     updatedAt: string;
   };

@@ -1,7 +1,7 @@
 const DEGREES_PATTERN =
   /^(-)?(\d+(?:\.\d+)?)(?:[°度](?:(\d+(?:\.\d+)?)['′’分](?:(\d+(?:\.\d+)?)(?:′′|''|["”秒])(\d+)?)?)?)?$/;
-const HEMISPHERE_PATTERN = /北緯|東経|南緯|西経|[NESW+]/gi;
-const NEGATIVE_HEMISPHERE_PATTERN = /南緯|西経|[SW]/i;
+const HEMISPHERE_PATTERN = /[北南]緯?|[東西]経?|[NESW+]/gi;
+const NEGATIVE_HEMISPHERE_PATTERN = /[南西SW]/i;
 
 /** Parses 35.156, 35°09′21″N or 北緯35度9分21秒 into decimal degrees. Returns NaN for other text. */
 export function parseCoordinate(text: string): number {
@@ -20,7 +20,7 @@ export function parseCoordinate(text: string): number {
 
 /** Splits a pasted pair such as "35.156, 136.139". Returns null unless both halves are valid. */
 export function parseCoordinatePair(text: string): { lat: number; lng: number } | null {
-  const match = /^\(?(.+?)(?:[,、/;]|(?=東経|西経)|\s+(?=-?\d+[.°]))(.+?)\)?$/.exec(
+  const match = /^\(?(.+?)(?:[,、/;]|(?=[東西])|\s+(?=-?\d+[.°]))(.+?)\)?$/.exec(
     text.normalize('NFKC').trim(),
   );
   // Both halves need a fraction or a unit: "35,156" is one number with a decimal comma.

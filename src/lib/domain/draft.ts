@@ -1,6 +1,7 @@
 import { filterNotebook, getRecordAndTagIds, type Notebook } from './notebook';
-import { recordDefinitions, type InputByKind } from './records/recordDefinitions';
+import type { InputByKind, RecordByKind } from './records/recordDefinitions';
 import type { RecordKind } from './records/recordKind';
+import { getReferenceIds, removeRecordReferences } from './records/recordReferences';
 
 /** The unsaved state of an editor. */
 export interface EditorContent<Kind extends RecordKind = RecordKind> {
@@ -15,8 +16,8 @@ export interface Draft<Kind extends RecordKind = RecordKind> {
   kind: Kind;
   /** The edited record, or null for a new one. */
   recordId: string | null;
-  /** The record's `updatedAt` when the edit began, or null for a new record. */
-  baseUpdatedAt: string | null;
+  /** The stored record when the edit began, or null for a new record. */
+  baseRecord: RecordByKind[Kind] | null;
   content: EditorContent<Kind>;
 }
 
@@ -25,13 +26,12 @@ export function getDraftKey({ kind, recordId }: Pick<Draft, 'kind' | 'recordId'>
   return recordId ?? `new:${kind}`;
 }
 
-function getReferencedIds<Kind extends RecordKind>(
+function getContentReferenceIds<Kind extends RecordKind>(
   kind: Kind,
   { values, additions }: Omit<EditorContent<Kind>, 'fetchedFields'>,
 ): string[] {
   return [
-    ...recordDefinitions[kind].getLinkedIds(values),
-    ...values.tagIds,
+    ...getReferenceIds(kind, values),
     ...additions.relations.flatMap(({ fromId, toId }) => [fromId, toId]),
   ];
 }
@@ -41,7 +41,7 @@ export function getReferencedAdditions<Kind extends RecordKind>(
   kind: Kind,
   content: Omit<EditorContent<Kind>, 'fetchedFields'>,
 ): Notebook {
-  return filterNotebook(content.additions, new Set(getReferencedIds(kind, content)));
+  return filterNotebook(content.additions, new Set(getContentReferenceIds(kind, content)));
 }
 
 /** Returns the ids of the records and tags that `content` expects to find in the database. */
@@ -50,7 +50,7 @@ export function getRequiredIds<Kind extends RecordKind>(
   content: EditorContent<Kind>,
 ): string[] {
   const ownIds = new Set([content.values.id, ...getRecordAndTagIds(content.additions)]);
-  return getReferencedIds(kind, content).filter((id) => !ownIds.has(id));
+  return getContentReferenceIds(kind, content).filter((id) => !ownIds.has(id));
 }
 
 export function removeReferences<Kind extends RecordKind>(
@@ -58,12 +58,11 @@ export function removeReferences<Kind extends RecordKind>(
   { values, additions, fetchedFields }: EditorContent<Kind>,
   removedIds: ReadonlySet<string>,
 ): EditorContent<Kind> {
-  const tagIds = values.tagIds.filter((id) => !removedIds.has(id));
   const relations = additions.relations.filter(
     ({ fromId, toId }) => !removedIds.has(fromId) && !removedIds.has(toId),
   );
   return {
-    values: { ...recordDefinitions[kind].removeLinks(values, removedIds), tagIds },
+    values: removeRecordReferences(kind, values, removedIds),
     additions: { ...additions, relations },
     fetchedFields,
   };

@@ -79,7 +79,10 @@ export function getRelatedIds(relations: Relation[], warlordId: string): string[
   return [...new Set(ids)];
 }
 
-/** Sorts periods, drops undated ones and joins those that overlap. A null bound is open. */
+/**
+ * Sorts periods, drops undated ones and joins those that overlap. A null bound is open. "Until
+ * 1570" and "from 1560" stay apart, because their union would have no year left.
+ */
 export function joinPeriods(periods: Period[]): Period[] {
   const sortedPeriods = periods
     .filter(({ fromYear, toYear }) => fromYear !== null || toYear !== null)
@@ -88,13 +91,14 @@ export function joinPeriods(periods: Period[]): Period[] {
   const joinedPeriods: Period[] = [];
   for (const { fromYear, toYear } of sortedPeriods) {
     const previous = joinedPeriods.at(-1);
-    if (!previous || (fromYear ?? 0) > (previous.toYear ?? Infinity)) {
+    const isUnionUndated = previous?.fromYear === null && toYear === null;
+    if (!previous || isUnionUndated || (fromYear ?? 0) > (previous.toYear ?? Infinity)) {
       joinedPeriods.push({ fromYear, toYear });
     } else if (previous.toYear !== null) {
       previous.toYear = toYear === null ? null : Math.max(previous.toYear, toYear);
     }
   }
-  return joinedPeriods.filter(({ fromYear, toYear }) => fromYear !== null || toYear !== null);
+  return joinedPeriods;
 }
 
 /** Returns the stored form, in which duplicates have equal `kind`, `fromId` and `toId`. */

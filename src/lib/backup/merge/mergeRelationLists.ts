@@ -1,3 +1,4 @@
+import { isDeepEqual } from '@/lib/domain/isDeepEqual';
 import {
   closesAncestryCycle,
   mergeRelations,
@@ -6,8 +7,7 @@ import {
 } from '@/lib/domain/relation';
 
 import type { BatchRunner } from '../progress';
-import { isDeepEqual } from './isDeepEqual';
-import { isNewer, uniteLists } from './unite';
+import { isNewer } from './unite';
 
 interface MergedRelations {
   relations: Relation[];
@@ -46,18 +46,6 @@ class RelationIndex {
   }
 }
 
-function absorbDuplicate(relation: Relation, duplicate: Relation): Relation {
-  const merged = mergeRelations(relation, duplicate);
-  if (merged.periods.length > 0) return merged;
-  // "Until 1570" and "from 1560" join to a period without years; both are kept instead.
-  const periods = uniteLists(
-    relation.periods,
-    duplicate.periods,
-    ({ fromYear, toYear }) => `${fromYear}-${toYear}`,
-  );
-  return { ...merged, periods };
-}
-
 function applyRelation(index: RelationIndex, imported: Relation): 'changed' | 'kept' | 'skipped' {
   const local = index.byId.get(imported.id);
   if (local && !isNewer(imported, local)) return 'kept';
@@ -70,7 +58,7 @@ function applyRelation(index: RelationIndex, imported: Relation): 'changed' | 'k
     return 'skipped';
   }
   const duplicate = index.byPair.get(getPairKey(relation));
-  const result = duplicate ? absorbDuplicate(duplicate, relation) : relation;
+  const result = duplicate ? mergeRelations(duplicate, relation) : relation;
   if (duplicate) index.remove(duplicate);
   index.add(result);
   return !local && isDeepEqual(result, duplicate) ? 'kept' : 'changed';

@@ -96,7 +96,7 @@ describe('daily restore points', () => {
     await writeDraft(session.database, {
       kind: 'warlord',
       recordId: null,
-      baseUpdatedAt: null,
+      baseRecord: null,
       content: {},
     });
     await session.runMaintenance();

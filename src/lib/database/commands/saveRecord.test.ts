@@ -6,6 +6,8 @@ import { createTestDatabase } from '@dev/testing/createTestDatabase';
 import { readWarlordLinks } from '../queries/warlordLinks';
 import { readNotebook } from '../repositories/notebook';
 import { readRecord } from '../repositories/records';
+import { mergeTags } from '../repositories/tags';
+import { deleteRecord } from './deleteRecord';
 import { saveRecord } from './saveRecord';
 
 test('saving a warlord again keeps everything that links to them', async () => {
@@ -61,4 +63,52 @@ test('a refused relation rolls back the record and its other additions', async (
     saveRecord(database, { kind: 'warlord', record: buildRecord('warlord', 'A'), additions }),
   ).rejects.toThrow('ancestryCycle');
   expect(await readNotebook(database)).toEqual(createNotebook());
+});
+
+test('an addition that has been stored since is not overwritten', async () => {
+  const storedWarlord = buildRecord('warlord', 'A', { memo: 'edited since' });
+  const database = await createTestDatabase(createNotebook({ warlord: [storedWarlord] }));
+
+  await saveRecord(database, {
+    kind: 'event',
+    record: buildRecord('event', 'event', { warlordIds: ['A'] }),
+    additions: createNotebook({ warlord: [buildRecord('warlord', 'A')] }),
+  });
+
+  expect((await readNotebook(database)).records.warlord).toEqual([storedWarlord]);
+});
+
+describe('a save with a baseRecord', () => {
+  const [oldTag, newTag] = [buildTag('old'), buildTag('new')];
+  const event = buildRecord('event', 'event', { warlordIds: ['A'], tagIds: [oldTag.id] });
+  const notebook = createNotebook({
+    warlord: [buildRecord('warlord', 'A')],
+    event: [event],
+    tags: [oldTag, newTag],
+  });
+
+  test('is refused after a tag of the record was merged into another', async () => {
+    const database = await createTestDatabase(notebook);
+    await mergeTags(database, oldTag.id, newTag.id);
+
+    expect(await saveRecord(database, { kind: 'event', record: event, baseRecord: event })).toBe(
+      'outdated',
+    );
+  });
+
+  test('is refused if a record that was new has been stored since', async () => {
+    const database = await createTestDatabase(notebook);
+
+    expect(await saveRecord(database, { kind: 'event', record: event, baseRecord: null })).toBe(
+      'outdated',
+    );
+  });
+
+  test('succeeds after a linked record was deleted', async () => {
+    const database = await createTestDatabase(notebook);
+    await deleteRecord(database, { kind: 'warlord', id: 'A' });
+    const record = { ...event, warlordIds: [] };
+
+    expect(await saveRecord(database, { kind: 'event', record, baseRecord: event })).toBe('saved');
+  });
 });

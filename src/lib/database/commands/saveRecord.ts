@@ -1,5 +1,10 @@
 import { getReferencedAdditions, type Draft } from '@/lib/domain/draft';
-import { createNotebook, type Notebook } from '@/lib/domain/notebook';
+import {
+  createNotebook,
+  filterNotebook,
+  getRecordAndTagIds,
+  type Notebook,
+} from '@/lib/domain/notebook';
 import type { InputByKind, RecordByKind } from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
 import type { Tag } from '@/lib/domain/tag';
@@ -9,11 +14,14 @@ import { deleteDraft } from '../repositories/drafts';
 import { writeNotebook } from '../repositories/notebook';
 import { writeRecords } from '../repositories/records';
 import { saveRelation } from '../repositories/relations';
+import { findMissingReferences, hasRecordChanged } from '../repositories/staleRecords';
 import { findTagByName, writeTags } from '../repositories/tags';
 
 export interface SaveRequest<Kind extends RecordKind> {
   kind: Kind;
   record: RecordByKind[Kind];
+  /** The stored record when the edit began, or null if there was none. Omit it to overwrite. */
+  baseRecord?: RecordByKind[Kind] | null;
   /** New records, tags and relations. Those that `record` does not refer to are not stored. */
   additions?: Notebook;
   /** The draft that this save makes obsolete. */
@@ -31,15 +39,26 @@ async function createTags(database: Database, newTags: Tag[], tagIds: string[]):
   return [...new Set(tagIds.map((id) => storedIds.get(id) ?? id))];
 }
 
-/** Saves a form in one transaction. */
-export async function saveRecord<Kind extends RecordKind>(
+/** Saves a form in one transaction, unless the record has changed since `baseRecord`. */
+export function saveRecord<Kind extends RecordKind>(
   database: Database,
-  { kind, record, additions = createNotebook(), draft }: SaveRequest<Kind>,
-): Promise<void> {
+  { kind, record, baseRecord, additions = createNotebook(), draft }: SaveRequest<Kind>,
+): Promise<'saved' | 'outdated'> {
   const values = record as InputByKind[Kind];
-  const { records, tags, relations } = getReferencedAdditions(kind, { values, additions });
+  const referencedAdditions = getReferencedAdditions(kind, { values, additions });
 
-  await database.transaction().execute(async (transaction) => {
+  return database.transaction().execute(async (transaction) => {
+    const link = { kind, id: record.id };
+    if (baseRecord !== undefined && (await hasRecordChanged(transaction, link, baseRecord))) {
+      return 'outdated';
+    }
+
+    // A draft that came back with a restore point can hold additions that are stored by now.
+    const newIds = await findMissingReferences(
+      transaction,
+      getRecordAndTagIds(referencedAdditions),
+    );
+    const { records, tags, relations } = filterNotebook(referencedAdditions, newIds);
     const tagIds = await createTags(transaction, tags, record.tagIds);
     await writeNotebook(transaction, createNotebook(records));
     await writeRecords(transaction, kind, [
@@ -47,5 +66,6 @@ export async function saveRecord<Kind extends RecordKind>(
     ]);
     for (const relation of relations) await saveRelation(transaction, relation);
     if (draft) await deleteDraft(transaction, draft);
+    return 'saved';
   });
 }

@@ -1,47 +1,24 @@
 import { sql } from 'kysely';
 
 import { groupBy } from '@/lib/domain/collections';
-import {
-  recordDefinitions,
-  type InputByKind,
-  type RecordByKind,
-} from '@/lib/domain/records/recordDefinitions';
-import type { RecordKind } from '@/lib/domain/records/recordKind';
 import { closesAncestryCycle, type Relation } from '@/lib/domain/relation';
 
 import type { Database } from '../driver';
 import { writeRecords } from '../repositories/records';
 import { writeRelations } from '../repositories/relations';
-import { listIds, upsertRows } from '../statements';
+import { dropMissingReferences } from '../repositories/staleRecords';
+import { findMissingIds, listIds, upsertRows } from '../statements';
 import { LINK_TABLES, type DeletedRecord, type LinkTable } from './deleteRecord';
 
-type IdTable = 'records' | 'tags' | (typeof LINK_TABLES)[LinkTable]['parentTable'];
-
-async function findMissingIds(
-  database: Database,
-  table: IdTable,
-  ids: string[],
-): Promise<Set<string>> {
-  const missingIds = new Set(ids);
-  if (ids.length === 0) return missingIds;
-  const query = database.selectFrom(table).select('id').where('id', 'in', listIds(ids));
-  for (const { id } of await query.execute()) missingIds.delete(id);
-  return missingIds;
-}
-
 /** Returns the number of links left out, as do `restoreLinkRows` and `restoreRelations`. */
-async function restoreOwnRows<Kind extends RecordKind>(
-  database: Database,
-  { kind, record }: DeletedRecord<Kind>,
-): Promise<number> {
-  const definition = recordDefinitions[kind];
-  const values = record as InputByKind[Kind];
-  const missingIds = await findMissingIds(database, 'records', definition.getLinkedIds(values));
-  const missingTagIds = await findMissingIds(database, 'tags', record.tagIds);
-  const tagIds = record.tagIds.filter((id) => !missingTagIds.has(id));
-  const restoredRecord = { ...definition.removeLinks(values, missingIds), tagIds };
-  await writeRecords(database, kind, [restoredRecord as RecordByKind[Kind]]);
-  return missingIds.size + missingTagIds.size;
+async function restoreOwnRows(database: Database, deleted: DeletedRecord): Promise<number> {
+  const { record, droppedCount } = await dropMissingReferences(
+    database,
+    deleted.kind,
+    deleted.record,
+  );
+  await writeRecords(database, deleted.kind, [record]);
+  return droppedCount;
 }
 
 async function restoreLinkRows(database: Database, { linkRows }: DeletedRecord): Promise<number> {

@@ -228,7 +228,7 @@ CREATE TABLE drafts (
   key TEXT PRIMARY KEY,
   kind TEXT NOT NULL,
   recordId TEXT,
-  baseUpdatedAt TEXT,
+  baseRecord TEXT NOT NULL,
   content TEXT NOT NULL,
   updatedAt TEXT NOT NULL
 ) STRICT;

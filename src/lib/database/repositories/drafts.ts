@@ -8,16 +8,25 @@ import {
 import type { RecordKind } from '@/lib/domain/records/recordKind';
 
 import type { Database } from '../driver';
-import { listIds, upsertRows } from '../statements';
+import { upsertRows } from '../statements';
 import type { Tables } from '../tables';
+import { findMissingReferences, hasRecordChanged } from './staleRecords';
 
 export interface ResumableDraft<Kind extends RecordKind> extends Draft<Kind> {
   /** The number of linked records and tags that were deleted since the draft was written. */
   removedLinkCount: number;
+  /** Whether saving the draft would overwrite a later change of its record. */
+  isOutdated: boolean;
+  baseUpdatedAt: string | null;
 }
 
-function decodeDraft({ kind, recordId, baseUpdatedAt, content }: Tables['drafts']): Draft {
-  return { kind, recordId, baseUpdatedAt, content: JSON.parse(content) as EditorContent };
+function decodeDraft({ kind, recordId, baseRecord, content }: Tables['drafts']): Draft {
+  return {
+    kind,
+    recordId,
+    baseRecord: JSON.parse(baseRecord) as Draft['baseRecord'],
+    content: JSON.parse(content) as EditorContent,
+  };
 }
 
 /** Returns all drafts, the most recent first. */
@@ -28,18 +37,6 @@ export async function readDrafts(database: Database): Promise<Draft[]> {
     .orderBy('updatedAt', 'desc')
     .execute();
   return rows.map(decodeDraft);
-}
-
-async function findDeletedIds(database: Database, ids: string[]): Promise<Set<string>> {
-  const rows = await database
-    .selectFrom('records')
-    .select('id')
-    .where('id', 'in', listIds(ids))
-    .union(database.selectFrom('tags').select('id').where('id', 'in', listIds(ids)))
-    .execute();
-  const deletedIds = new Set(ids);
-  rows.forEach(({ id }) => deletedIds.delete(id));
-  return deletedIds;
 }
 
 /** Returns the draft of an editor, without its links to records and tags that no longer exist. */
@@ -55,9 +52,15 @@ export async function readResumableDraft<Kind extends RecordKind>(
   if (!row) return null;
 
   const draft = decodeDraft(row) as Draft<Kind>;
-  const deletedIds = await findDeletedIds(database, getRequiredIds(draft.kind, draft.content));
-  const content = removeReferences(draft.kind, draft.content, deletedIds);
-  return { ...draft, content, removedLinkCount: deletedIds.size };
+  const { kind, baseRecord, content } = draft;
+  const missingIds = await findMissingReferences(database, getRequiredIds(kind, content));
+  return {
+    ...draft,
+    content: removeReferences(kind, content, missingIds),
+    removedLinkCount: missingIds.size,
+    baseUpdatedAt: baseRecord?.updatedAt ?? null,
+    isOutdated: await hasRecordChanged(database, { kind, id: content.values.id }, baseRecord),
+  };
 }
 
 export async function writeDraft(database: Database, draft: Draft): Promise<void> {
@@ -65,6 +68,7 @@ export async function writeDraft(database: Database, draft: Draft): Promise<void
     {
       ...draft,
       key: getDraftKey(draft),
+      baseRecord: JSON.stringify(draft.baseRecord),
       content: JSON.stringify(draft.content),
       updatedAt: new Date().toISOString(),
     },

@@ -36,7 +36,6 @@ export const eventRepository: RecordRepository<'event'> = {
       .innerJoin('records', 'records.id', 'warlordId')
       .select(['eventId', 'name'])
       .where('eventId', 'in', listIds(ids))
-      .where('position', '<', SUMMARY_WARLORD_COUNT)
       .orderBy('position')
       .execute();
     const warlordNames = groupBy(links, (link) => [link.eventId, link.name]);
@@ -50,7 +49,7 @@ export const eventRepository: RecordRepository<'event'> = {
       ...row,
       kind: 'event',
       date: decodeDate(row.date),
-      warlordNames: warlordNames.get(row.id) ?? [],
+      warlordNames: warlordNames.get(row.id)?.slice(0, SUMMARY_WARLORD_COUNT) ?? [],
     }));
   },
 

@@ -80,6 +80,7 @@ describe('coordinates', () => {
     ['(35.155833,136.139167)', ''],
     [`35°09'21.0"N 136°08'21.0"E`, ''],
     ['北緯35度9分21秒 東経136度8分21秒', ''],
+    ['北35.155833°, 東136.139167°', ''],
   ])('%s and "%s" are the same point', (lat, lng) => {
     expect(parseRecord('castle', { lat, lng }).data).toMatchObject({
       lat: 35.155833,
