@@ -6,7 +6,7 @@ import type { FamilyTreeInput } from '@/lib/diagram/family/types';
 import { generateFamilyGraph } from '../fakes/generateFamilyGraph';
 
 /** Realistic graphs with intermarriage and adoption. */
-export const dynastyArbitrary = fc
+const dynastyArbitrary = fc
   .record({ seed: fc.nat(), personCount: fc.integer({ min: 1, max: 120 }) })
   .map(generateFamilyGraph);
 
@@ -19,7 +19,7 @@ const RANDOM_PERSON_COUNT = 14;
 const personIndex = fc.nat(RANDOM_PERSON_COUNT - 1);
 
 /** Any relations without a parent-child cycle, with duplicates and unconnected people. */
-export const randomGraphArbitrary = fc
+const randomGraphArbitrary = fc
   .array(fc.tuple(personIndex, personIndex, fc.constantFrom('spouse', 'biological', 'adoptive')), {
     maxLength: 20,
     size: 'max',

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -22,5 +23,22 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
-configure({ asyncUtilTimeout: 10_000 });
+// On a busy two-core machine, opening a screen for the first time can take more than ten seconds.
+configure({ asyncUtilTimeout: 30_000 });
+
+// The queries of an unmounted app schedule their garbage collection, which must not keep the Jest
+// worker from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
+
+// Screen tests run the app on real timers and poll for its result, so it also updates between two
+// steps of a test. This flag tells React so. Testing Library still sets it within `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterAll(removeTemporaryDirectories);

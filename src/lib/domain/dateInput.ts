@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { replaceKanjiNumerals } from './date/kanjiNumerals';
 import { findHistDateError, type HistDate } from './histDate';
 import { parseHistDate } from './parseHistDate';
 
@@ -33,11 +34,17 @@ export function parseWholeNumber(value: string | number | null | undefined): num
   return /^\d+$/.test(text) ? Number(text) : NaN;
 }
 
+/** Reads the text of a month or day box: also 6月, 2日 and 二. */
+function parseDatePart(value: DateInput['month'], unit: '月' | '日'): number | undefined {
+  const text = replaceKanjiNumerals(String(value ?? '').trim());
+  return parseWholeNumber(text.length > 1 && text.endsWith(unit) ? text.slice(0, -1) : text);
+}
+
 /** Combines the year text with the other controls. What the year text states takes precedence. */
 export function resolveDateInput(input: DateInput): DateInputResult {
   const yearText = String(input.year).normalize('NFKC').trim();
-  const month = parseWholeNumber(input.month);
-  const day = parseWholeNumber(input.day);
+  const month = parseDatePart(input.month, '月');
+  const day = parseDatePart(input.day, '日');
   if (yearText === '') {
     return month === undefined && day === undefined
       ? { success: true, date: null }

@@ -35,6 +35,19 @@ export const histDateSchema = dateInputSchema.nullable().transform((input, conte
   return eraTextLength > MAX_NAME_LENGTH ? rejectValue(context, 'shortTextTooLong') : result.date;
 });
 
+/** A list that drops its blank rows, and requires the field `requiredName` of the others. */
+export function createRowListSchema<Row, RowInput>(
+  rowSchema: z.ZodType<Row, RowInput>,
+  requiredName: keyof Row & string,
+  isBlank: (row: Row) => boolean,
+): z.ZodType<Row[], RowInput[]> {
+  const checkedRowSchema = rowSchema.refine((row) => row[requiredName] !== '' || isBlank(row), {
+    path: [requiredName],
+    message: 'required',
+  });
+  return z.array(checkedRowSchema).transform((rows) => rows.filter((row) => !isBlank(row)));
+}
+
 export interface Period {
   fromYear: number | null;
   toYear: number | null;

@@ -4,7 +4,7 @@ import { getWesternDayNumber, getWesternMonthLength } from './date/westernCalend
 
 export type { Calendar, HistDate, HistDateErrorCode };
 
-export const MIN_YEAR = 1;
+const MIN_YEAR = 1;
 export const MAX_YEAR = 2100;
 
 /** Japan adopted the Gregorian calendar on 1 January of this year. */

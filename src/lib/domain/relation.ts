@@ -18,7 +18,7 @@ export const RELATION_KINDS = [
   'other',
 ] as const;
 
-export const RELATION_SUBTYPES = ['biological', 'adoptive', 'principalWife', 'concubine'] as const;
+const RELATION_SUBTYPES = ['biological', 'adoptive', 'principalWife', 'concubine'] as const;
 
 export const FAMILY_KINDS = ['parentChild', 'spouse'] as const;
 

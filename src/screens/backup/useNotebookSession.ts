@@ -45,6 +45,13 @@ export function useNotebookSession(): { state: SessionState; reopen: () => void 
       },
     });
     sessionPromise.then((session) => setState({ status: 'open', session }), showFailure);
+
+    // Android mounts the app anew, in the same process, when it recreates the activity.
+    return () => {
+      if (isClosing) return;
+      isClosing = true;
+      sessionPromise.then((session) => session.close()).catch(() => undefined);
+    };
   }, [services, attemptCount]);
   useMaintenance(state.status === 'open' ? state.session : null);
 

@@ -14,7 +14,7 @@ import type { Database } from '../driver';
 import { listIds, upsertRows } from '../statements';
 import type { Tables } from '../tables';
 
-export function decodeRelation(row: Tables['relations']): Relation {
+function decodeRelation(row: Tables['relations']): Relation {
   return { ...row, periods: JSON.parse(row.periods) as Period[] };
 }
 

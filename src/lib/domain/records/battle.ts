@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createRowListSchema,
   fetchableRecordShape,
   histDateSchema,
   longTextSchema,
@@ -19,11 +20,27 @@ const participantSchema = z.object({
 
 const sideSchema = z.object({
   id: z.string(),
-  label: nameSchema,
+  label: shortTextSchema,
   participants: z.array(participantSchema),
 });
 
-export const battleSchema = z
+function isBlankSide({ label, participants }: BattleSide): boolean {
+  return label === '' && participants.length === 0;
+}
+
+/** Clears each defection to a side that is not among `sides`. */
+function dropStaleDefections(sides: BattleSide[]): BattleSide[] {
+  return sides.map((side) => ({
+    ...side,
+    participants: side.participants.map((participant) =>
+      sides.some(({ id }) => id === participant.defectedToSideId)
+        ? participant
+        : { ...participant, defectedToSideId: null },
+    ),
+  }));
+}
+
+const battleSchema = z
   .object({
     ...fetchableRecordShape,
     name: nameSchema,
@@ -32,7 +49,7 @@ export const battleSchema = z
     place: shortTextSchema,
     castleId: z.string().nullable(),
     outcome: longTextSchema,
-    sides: z.array(sideSchema),
+    sides: createRowListSchema(sideSchema, 'label', isBlankSide).transform(dropStaleDefections),
     summary: longTextSchema,
     memo: longTextSchema,
   })
@@ -96,14 +113,5 @@ export const battleDefinition: RecordDefinition<Battle, BattleInput> = {
 
 /** Removes a side, and with it every defection to that side. */
 export function removeSide(sides: BattleSide[], sideId: string): BattleSide[] {
-  return sides
-    .filter((side) => side.id !== sideId)
-    .map((side) => ({
-      ...side,
-      participants: side.participants.map((participant) =>
-        participant.defectedToSideId === sideId
-          ? { ...participant, defectedToSideId: null }
-          : participant,
-      ),
-    }));
+  return dropStaleDefections(sides.filter((side) => side.id !== sideId));
 }

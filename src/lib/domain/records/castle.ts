@@ -68,7 +68,7 @@ function splitCoordinatePair(castle: CastleInput): CastleInput {
   return { ...castle, ...parseCoordinatePair(String(castle.lat ?? '')) };
 }
 
-export const castleSchema = z.preprocess(splitCoordinatePair, castleFieldsSchema);
+const castleSchema = z.preprocess(splitCoordinatePair, castleFieldsSchema);
 
 export type CastleLord = z.output<typeof castleLordSchema>;
 export type Castle = z.output<typeof castleSchema>;

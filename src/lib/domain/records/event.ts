@@ -6,7 +6,7 @@ import type { RecordDefinition } from './recordDefinition';
 
 export const EVENT_KINDS = ['policy', 'incident', 'other'] as const;
 
-export const eventSchema = z.object({
+const eventSchema = z.object({
   ...fetchableRecordShape,
   title: nameSchema,
   kind: z.enum(EVENT_KINDS),

@@ -21,7 +21,7 @@ const photoSchema = z.object({
   thumbnailFileName: z.string(),
 });
 
-export const journalEntrySchema = z.object({
+const journalEntrySchema = z.object({
   ...identityShape,
   title: nameSchema,
   type: z.enum(JOURNAL_ENTRY_TYPES),

@@ -1,4 +1,4 @@
-import { buildRecord } from '@dev/fakes/buildRecords';
+import { buildAlias, buildRecord } from '@dev/fakes/buildRecords';
 
 import { recordDefinitions } from './recordDefinitions';
 import { RECORD_KINDS } from './recordKind';
@@ -119,4 +119,43 @@ describe('ISBN', () => {
   test('a wrong check digit is refused', () => {
     expect(getIssues('work', { isbn: '9784000000001' })).toEqual(['isbn invalidIsbn']);
   });
+});
+
+describe('rows', () => {
+  const participant = { id: 'row', warlordId: 'A', role: '', defectedToSideId: 'blank' };
+  const blankSide = { id: 'blank', label: ' ', participants: [] };
+
+  test('a blank alias is dropped', () => {
+    expect(parseRecord('warlord', { aliases: [buildAlias(' ')] }).data.aliases).toEqual([]);
+  });
+
+  test('an alias with only a reading needs a name', () => {
+    const aliases = [buildAlias(''), buildAlias('', { kana: 'さぶろう' })];
+
+    expect(getIssues('warlord', { aliases })).toEqual(['aliases.1.name required']);
+  });
+
+  test('a blank side is dropped, with the defections to it', () => {
+    const sides = [blankSide, { id: 'east', label: 'East', participants: [participant] }];
+
+    expect(parseRecord('battle', { sides }).data.sides).toMatchObject([
+      { id: 'east', participants: [{ defectedToSideId: null }] },
+    ]);
+  });
+
+  test('a side with participants needs a label', () => {
+    const sides = [{ ...blankSide, participants: [participant] }];
+
+    expect(getIssues('battle', { sides })).toEqual(['sides.0.label required']);
+  });
+});
+
+test.each([
+  ['6月', '2日'],
+  ['六', '二'],
+  ['６月', '二日'],
+])('the month "%s" and the day "%s" are read as numbers', (month, day) => {
+  const { data } = parseRecord('event', { date: { year: '1582', month, day } });
+
+  expect(data.date).toMatchObject({ month: 6, day: 2 });
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  createRowListSchema,
   fetchableRecordShape,
   histDateSchema,
   longTextSchema,
@@ -17,19 +18,23 @@ export const ALIAS_TYPES = ['childhood', 'common', 'formal', 'posthumous', 'othe
 const aliasSchema = z.object({
   id: z.string(),
   type: z.enum(ALIAS_TYPES),
-  name: nameSchema,
+  name: shortTextSchema,
   kana: shortTextSchema,
   fromYear: yearSchema,
 });
 
-export const warlordSchema = z
+function isBlankAlias({ name, kana, fromYear }: Alias): boolean {
+  return name === '' && kana === '' && fromYear === null;
+}
+
+const warlordSchema = z
   .object({
     ...fetchableRecordShape,
     name: nameSchema,
     clan: shortTextSchema,
     birthDate: histDateSchema,
     deathDate: histDateSchema,
-    aliases: z.array(aliasSchema),
+    aliases: createRowListSchema(aliasSchema, 'name', isBlankAlias),
     summary: longTextSchema,
     memo: longTextSchema,
   })

@@ -15,7 +15,7 @@ export const MAX_RATING = 5;
 
 const characterSchema = z.object({ warlordId: z.string(), actorName: shortTextSchema });
 
-export const workSchema = z.object({
+const workSchema = z.object({
   ...fetchableRecordShape,
   title: nameSchema,
   type: z.enum(WORK_TYPES),
