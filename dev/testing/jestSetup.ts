@@ -28,7 +28,7 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // The queries of an unmounted app schedule their garbage collection, which must not keep the Jest
 // worker from exiting.
-timeoutManager.setTimeoutProvider({
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearTimeout,
