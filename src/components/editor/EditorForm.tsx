@@ -58,7 +58,7 @@ export function EditorForm<Kind extends RecordKind>({
   const editor = useRecordEditor(seed, resumedDraft);
   const { scrollViewRef, contentRef, registerErrorView, scrollToFirstError } = useErrorScroll();
   const kind: RecordKind = seed.kind;
-  const isStored = seed.storedUpdatedAt !== null;
+  const isStored = seed.storedRecord !== null;
   const removedLinkCount = resumedDraft?.removedLinkCount ?? 0;
   const submitForm = (): void => editor.submitForm(scrollToFirstError);
 

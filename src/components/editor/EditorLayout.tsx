@@ -35,7 +35,7 @@ function DraftGate<Kind extends RecordKind>({
     return (
       <DraftSheet
         draft={seed.draft}
-        isOutdated={seed.draft.baseUpdatedAt !== seed.storedUpdatedAt}
+        isOutdated={seed.draft.isOutdated}
         onResume={() => setShouldResume(true)}
         onDiscard={() => discardDraft.mutate()}
         onClose={() => navigation.goBack()}

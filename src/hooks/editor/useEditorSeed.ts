@@ -23,7 +23,6 @@ export interface EditorSeed<Kind extends RecordKind> {
   values: InputByKind[Kind];
   /** Null for a new record, and for the draft of a deleted one. */
   storedRecord: RecordByKind[Kind] | null;
-  storedUpdatedAt: string | null;
   draft: ResumableDraft<Kind> | null;
 }
 
@@ -52,7 +51,6 @@ export function useEditorSeed<Kind extends RecordKind>(
         recordId,
         values,
         storedRecord: record,
-        storedUpdatedAt: record?.updatedAt ?? null,
         draft,
       };
     },

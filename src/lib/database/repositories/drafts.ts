@@ -17,7 +17,6 @@ export interface ResumableDraft<Kind extends RecordKind> extends Draft<Kind> {
   removedLinkCount: number;
   /** Whether saving the draft would overwrite a later change of its record. */
   isOutdated: boolean;
-  baseUpdatedAt: string | null;
 }
 
 function decodeDraft({ kind, recordId, baseRecord, content }: Tables['drafts']): Draft {
@@ -58,7 +57,6 @@ export async function readResumableDraft<Kind extends RecordKind>(
     ...draft,
     content: removeReferences(kind, content, missingIds),
     removedLinkCount: missingIds.size,
-    baseUpdatedAt: baseRecord?.updatedAt ?? null,
     isOutdated: await hasRecordChanged(database, { kind, id: content.values.id }, baseRecord),
   };
 }
