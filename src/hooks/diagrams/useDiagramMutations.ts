@@ -8,6 +8,7 @@ import {
 } from '@/lib/database/commands/saveDiagram';
 
 import { useDatabaseMutation } from '../useDatabaseMutation';
+import { useExclusiveMutate } from '../useExclusiveMutate';
 import { useRootNavigation } from '../useRootNavigation';
 import { useServices } from '../useServices';
 
@@ -15,7 +16,7 @@ import { useServices } from '../useServices';
 export function useCreateDiagram(onCreated?: () => void): (newDiagram: NewDiagram) => void {
   const { createId } = useServices();
   const navigation = useRootNavigation();
-  const { mutate, isPending } = useDatabaseMutation(
+  const mutation = useDatabaseMutation(
     async (database, newDiagram: NewDiagram) => {
       const diagramId = createId();
       await createDiagram(database, diagramId, newDiagram);
@@ -28,9 +29,7 @@ export function useCreateDiagram(onCreated?: () => void): (newDiagram: NewDiagra
       },
     },
   );
-  return (newDiagram) => {
-    if (!isPending) mutate(newDiagram);
-  };
+  return useExclusiveMutate(mutation);
 }
 
 export function useUpdateDiagram(id: string): UseMutationResult<void, Error, DiagramUpdate> {

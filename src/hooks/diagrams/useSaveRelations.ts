@@ -3,6 +3,7 @@ import { isDiskFullError } from '@/lib/database/isDiskFullError';
 import { RelationError } from '@/lib/domain/relation';
 
 import { useDatabaseMutation } from '../useDatabaseMutation';
+import { useExclusiveMutate } from '../useExclusiveMutate';
 import { useLocalization } from '../useLocalization';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
@@ -17,7 +18,7 @@ export function useSaveRelations(onSaved: () => void): RelationSaver {
   const { t } = useLocalization();
   const { playHaptic } = useServices();
   const showToast = useToast();
-  const { mutate, isPending, error } = useDatabaseMutation(saveRelations, {
+  const mutation = useDatabaseMutation(saveRelations, {
     onSuccess: ([saved], { relations: [requested] }) => {
       playHaptic('impact');
       if (saved?.id !== requested?.id) showToast({ message: t('diagrams.merged') });
@@ -33,9 +34,7 @@ export function useSaveRelations(onSaved: () => void): RelationSaver {
   };
 
   return {
-    saveChange: (change) => {
-      if (!isPending) mutate(change);
-    },
-    errorText: error && describeError(error),
+    saveChange: useExclusiveMutate(mutation),
+    errorText: mutation.error && describeError(mutation.error),
   };
 }

@@ -17,3 +17,7 @@ it('folds a whole text as it folds its characters', () => {
   const property = fc.property(text, (input) => foldText(input) === foldCharacters(input).join(''));
   fc.assert(property, SEED);
 });
+
+test('both spellings of Kiyosu fold to one', () => {
+  expect(foldText('清須会議')).toBe(foldText('清洲会議'));
+});

@@ -2,7 +2,8 @@
 // merely related characters, and with forms outside JIS X 0208 added.
 
 // Each group lists forms of one character; the first is the canonical form. 斎 and 斉 are
-// different characters, grouped because they are interchanged in the surname Saitō.
+// different characters, grouped because they are interchanged in the surname Saitō, as 洲 and 須
+// are in Kiyosu.
 const VARIANT_GROUPS = `
   一壱弌壹 万萬 与與 世丗 両兩輛輌 並竝 乗乘 乱亂 亀龜 予豫 争爭 事亊 二弐弍貳貮 亙亘 亜亞 京亰
   仏佛 仞仭 仮假 会會 伝傳 佇竚 体躰軆體 余餘 価價 侭儘 俎爼 倅伜 倹儉 偽僞 僭僣 兎菟兔莵 児兒
@@ -39,7 +40,7 @@ const VARIANT_GROUPS = `
   鈎鉤 鉄銕鐵鐡 鉱砿礦鑛 銭錢 銹鏥 鋭銳 鋳鑄 錏鐚 錬鍊 録錄 鎮鎭 鑑鑒 鑽鑚 閉閇 閏閠 間閒 関關
   闘鬥鬪 陥陷 険險 随隨 隠隱 隣鄰 隷隸 雁鴈鳫 雑襍雜 霊靈 青靑 静靜 靭靫靱 韮韭 韻韵 頚頸 頼賴
   顔顏 顕顯 飄飃 飲飮 飾餝 餅餠 館舘 駅驛 駆駈驅 騒騷 験驗 髄膸髓 高髙 髪髮 鯵鰺 鰮鰛 鰲鼇 鳧鳬
-  鴎鷗 鴟鵄 鴬鶯 鵝鵞 鶇鶫 鶏鷄 鶴寉 鷆鷏 麦麥 麩麸 麺麪 黄黃 黒黑 黙默 鼓皷 鼠鼡 齏韲 齢齡
+  鴎鷗 鴟鵄 鴬鶯 鵝鵞 鶇鶫 鶏鷄 鶴寉 鷆鷏 麦麥 麩麸 麺麪 黄黃 黒黑 黙默 鼓皷 鼠鼡 齏韲 齢齡 洲須
 `;
 
 const CANONICAL_KANJI = new Map<string, string>();
