@@ -2,6 +2,7 @@ import { filterNotebook, getRecordAndTagIds, type Notebook } from './notebook';
 import type { InputByKind, RecordByKind } from './records/recordDefinitions';
 import type { RecordKind } from './records/recordKind';
 import { getReferenceIds, removeRecordReferences } from './records/recordReferences';
+import { getRelatedIds } from './relation';
 
 /** The unsaved state of an editor. */
 export interface EditorContent<Kind extends RecordKind = RecordKind> {
@@ -30,18 +31,19 @@ function getContentReferenceIds<Kind extends RecordKind>(
   kind: Kind,
   { values, additions }: Omit<EditorContent<Kind>, 'fetchedFields'>,
 ): string[] {
-  return [
-    ...getReferenceIds(kind, values),
-    ...additions.relations.flatMap(({ fromId, toId }) => [fromId, toId]),
-  ];
+  return [...getReferenceIds(kind, values), ...getRelatedIds(additions.relations, values.id)];
 }
 
-/** Drops the additions that were picked and then removed from the form again. */
+/** Drops the additions that were removed from the form again, and the relations to them. */
 export function getReferencedAdditions<Kind extends RecordKind>(
   kind: Kind,
   content: Omit<EditorContent<Kind>, 'fetchedFields'>,
 ): Notebook {
-  return filterNotebook(content.additions, new Set(getContentReferenceIds(kind, content)));
+  const ids = new Set([content.values.id, ...getContentReferenceIds(kind, content)]);
+  const relations = content.additions.relations.filter(
+    ({ fromId, toId }) => ids.has(fromId) && ids.has(toId),
+  );
+  return { ...filterNotebook(content.additions, ids), relations };
 }
 
 /** Returns the ids of the records and tags that `content` expects to find in the database. */

@@ -70,6 +70,10 @@ export function createRelation(
   return { ...identity, subtype: null, label: '', periods: [], ...fields };
 }
 
+export function isRelationOf({ fromId, toId }: Relation, warlordId: string): boolean {
+  return fromId === warlordId || toId === warlordId;
+}
+
 /** Returns the ids at the other end of the relations of `warlordId`, each once. */
 export function getRelatedIds(relations: Relation[], warlordId: string): string[] {
   const ids = relations.flatMap(({ fromId, toId }) => {

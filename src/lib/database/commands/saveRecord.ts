@@ -7,13 +7,14 @@ import {
 } from '@/lib/domain/notebook';
 import type { InputByKind, RecordByKind } from '@/lib/domain/records/recordDefinitions';
 import type { RecordKind } from '@/lib/domain/records/recordKind';
+import { isRelationOf, type Relation } from '@/lib/domain/relation';
 import type { Tag } from '@/lib/domain/tag';
 
 import type { Database } from '../driver';
 import { deleteDraft } from '../repositories/drafts';
 import { writeNotebook } from '../repositories/notebook';
 import { writeRecords } from '../repositories/records';
-import { saveRelation } from '../repositories/relations';
+import { isCyclicRelation, saveRelation } from '../repositories/relations';
 import { findMissingReferences, hasRecordChanged } from '../repositories/staleRecords';
 import { findTagByName, writeTags } from '../repositories/tags';
 
@@ -37,6 +38,23 @@ async function createTags(database: Database, newTags: Tag[], tagIds: string[]):
     else await writeTags(database, [tag]);
   }
   return [...new Set(tagIds.map((id) => storedIds.get(id) ?? id))];
+}
+
+/**
+ * A relation of `recordId` that closes a cycle rejects the save. One between two linked warlords is
+ * skipped, because the form has no row by which to remove it.
+ */
+async function createRelations(
+  database: Database,
+  relations: Relation[],
+  recordId: string,
+): Promise<void> {
+  const ownRelations = relations.filter((relation) => isRelationOf(relation, recordId));
+  const linkedRelations = relations.filter((relation) => !isRelationOf(relation, recordId));
+  for (const relation of ownRelations) await saveRelation(database, relation);
+  for (const relation of linkedRelations) {
+    if (!(await isCyclicRelation(database, relation))) await saveRelation(database, relation);
+  }
 }
 
 /** Saves a form in one transaction, unless the record has changed since `baseRecord`. */
@@ -64,7 +82,7 @@ export function saveRecord<Kind extends RecordKind>(
     await writeRecords(transaction, kind, [
       { ...record, tagIds, updatedAt: new Date().toISOString() },
     ]);
-    for (const relation of relations) await saveRelation(transaction, relation);
+    await createRelations(transaction, relations, record.id);
     if (draft) await deleteDraft(transaction, draft);
     return 'saved';
   });

@@ -1,7 +1,5 @@
-import { groupBy } from '@/lib/domain/collections';
 import type { Period } from '@/lib/domain/fieldSchemas';
 import {
-  closesAncestryCycle,
   mergeRelations,
   normalizeRelation,
   RELATION_KINDS,
@@ -11,6 +9,7 @@ import {
 } from '@/lib/domain/relation';
 
 import type { Database } from '../driver';
+import { readDescendantIds } from '../queries/descendants';
 import { listIds, upsertRows } from '../statements';
 import type { Tables } from '../tables';
 
@@ -52,16 +51,12 @@ export async function deleteRelation(database: Database, id: string): Promise<vo
   await database.deleteFrom('relations').where('id', '=', id).execute();
 }
 
-async function checkAncestry(database: Database, relation: Relation): Promise<void> {
-  const edges = await database
-    .selectFrom('relations')
-    .select(['fromId', 'toId'])
-    .where('kind', '=', 'parentChild')
-    .execute();
-  const childIdsByParentId = groupBy(edges, (edge) => [edge.fromId, edge.toId]);
-  if (closesAncestryCycle(childIdsByParentId, relation.fromId, relation.toId)) {
-    throw new RelationError('ancestryCycle', relation);
-  }
+/** Reports whether storing `relation` would make a warlord their own ancestor. */
+export async function isCyclicRelation(
+  database: Database,
+  { kind, fromId, toId }: Relation,
+): Promise<boolean> {
+  return kind === 'parentChild' && (await readDescendantIds(database, toId)).has(fromId);
 }
 
 /**
@@ -74,7 +69,8 @@ export async function saveRelation(transaction: Database, input: Relation): Prom
 
   // An edited relation must not count as its own duplicate, or as part of a cycle.
   await deleteRelation(transaction, relation.id);
-  if (relation.kind === 'parentChild') await checkAncestry(transaction, relation);
+  if (await isCyclicRelation(transaction, relation))
+    throw new RelationError('ancestryCycle', relation);
 
   const duplicate = await transaction
     .selectFrom('relations')

@@ -7,6 +7,7 @@ import {
   normalizeRelation,
   type Relation,
 } from '@/lib/domain/relation';
+import type { Localization } from '@/lib/i18n/describeRecord';
 
 import type { WarlordEntry } from '../entries';
 import type { LinkContext, LinkProposal } from './referenceDefinition';
@@ -25,64 +26,88 @@ function isCovered(relation: Relation, relations: Relation[]): boolean {
   return duplicates.length > 0 && JSON.stringify(allPeriods) === JSON.stringify(knownPeriods);
 }
 
-function addRelation(relations: Relation[], relation: Relation): Relation[] {
+export function addRelation(relations: Relation[], relation: Relation): Relation[] {
   const duplicate = relations.find((other) => isDuplicate(other, relation));
   return duplicate
     ? relations.map((other) => (other === duplicate ? mergeRelations(other, relation) : other))
     : [...relations, relation];
 }
 
+/** Returns the parents, spouses and lords of an entry, with entry ids at both ends. */
+export function listEntryRelations({
+  id: toId,
+  parents,
+  spouses,
+  lords,
+}: WarlordEntry): Relation[] {
+  const createRelation = (fromId: string, facts: RelationFacts): Relation => ({
+    ...createIdentity(''),
+    ...facts,
+    fromId,
+    toId,
+    label: '',
+  });
+
+  return [
+    ...parents.map(({ warlordId, subtype }) =>
+      createRelation(warlordId, { kind: 'parentChild', subtype, periods: [] }),
+    ),
+    ...spouses.map(({ warlordId, subtype = null }) =>
+      createRelation(warlordId, { kind: 'spouse', subtype, periods: [] }),
+    ),
+    ...lords.map(({ warlordId, fromYear = null, toYear = null }) =>
+      createRelation(warlordId, {
+        kind: 'lordVassal',
+        subtype: null,
+        periods: [{ fromYear, toYear }],
+      }),
+    ),
+  ];
+}
+
+function describeRelation(
+  { kind, subtype, periods: [period] }: Relation,
+  { t, language }: Localization,
+): { groupTitle: string; caption: string } {
+  if (kind === 'parentChild') {
+    const role = subtype === 'adoptive' ? 'adoptive' : 'biological';
+    return { groupTitle: t('fetch.parents'), caption: t(`fetch.roles.${role}`) };
+  }
+  if (kind === 'spouse') {
+    const isRanked = subtype === 'principalWife' || subtype === 'concubine';
+    return {
+      groupTitle: t('fetch.spouses'),
+      caption: isRanked ? t(`fetch.marriages.${subtype}`) : '',
+    };
+  }
+  const caption = formatYearRange(period?.fromYear ?? null, period?.toYear ?? null, language);
+  return { groupTitle: t('fetch.lords'), caption };
+}
+
 /** Proposes a warlord's parents, spouses and lords, as relations that saving the form creates. */
 export function proposeRelations(
   entry: WarlordEntry,
   { values, additions }: EditorContent<'warlord'>,
-  { t, language, createId, findRecordId, storedRelations, descendantIds }: LinkContext,
+  context: LinkContext,
 ): LinkProposal<'warlord'>[] {
+  const { createId, findRecordId, storedRelations, descendantIds } = context;
   const knownRelations = [...storedRelations, ...additions.relations];
 
-  const proposeRelation = (
-    referenceId: string,
-    facts: RelationFacts,
-    texts: { groupTitle: string; caption: string },
-  ): LinkProposal<'warlord'> => {
+  return listEntryRelations(entry).map((entryRelation) => {
+    const { kind, fromId: referenceId } = entryRelation;
     const createRelation = (id: string, fromId: string): Relation =>
-      normalizeRelation({ ...createIdentity(id), ...facts, fromId, toId: values.id, label: '' });
+      normalizeRelation({ ...entryRelation, id, fromId, toId: values.id });
     const knownId = findRecordId(referenceId);
     return {
-      ...texts,
+      ...describeRelation(entryRelation, context),
       referenceId,
       isPresent: knownId !== undefined && isCovered(createRelation('', knownId), knownRelations),
-      closesCycle:
-        facts.kind === 'parentChild' && knownId !== undefined && descendantIds.has(knownId),
+      closesCycle: kind === 'parentChild' && knownId !== undefined && descendantIds.has(knownId),
       addLink: (content, recordId) => {
         const relation = createRelation(createId(), recordId);
         const relations = addRelation(content.additions.relations, relation);
         return { ...content, additions: { ...content.additions, relations } };
       },
     };
-  };
-
-  return [
-    ...entry.parents.map(({ warlordId, subtype }) =>
-      proposeRelation(
-        warlordId,
-        { kind: 'parentChild', subtype, periods: [] },
-        { groupTitle: t('fetch.parents'), caption: t(`fetch.roles.${subtype}`) },
-      ),
-    ),
-    ...entry.spouses.map(({ warlordId, subtype = null }) =>
-      proposeRelation(
-        warlordId,
-        { kind: 'spouse', subtype, periods: [] },
-        { groupTitle: t('fetch.spouses'), caption: subtype ? t(`fetch.marriages.${subtype}`) : '' },
-      ),
-    ),
-    ...entry.lords.map(({ warlordId, fromYear = null, toYear = null }) =>
-      proposeRelation(
-        warlordId,
-        { kind: 'lordVassal', subtype: null, periods: [{ fromYear, toYear }] },
-        { groupTitle: t('fetch.lords'), caption: formatYearRange(fromYear, toYear, language) },
-      ),
-    ),
-  ];
+  });
 }

@@ -2,11 +2,13 @@ import type { EditorContent } from '@/lib/domain/draft';
 import { recordDefinitions, type InputByKind } from '@/lib/domain/records/recordDefinitions';
 import type { LinkableKind } from '@/lib/domain/records/recordKind';
 import type { RecordSummary } from '@/lib/domain/records/recordSummary';
+import type { Relation } from '@/lib/domain/relation';
 import type { Localization } from '@/lib/i18n/describeRecord';
 
 import type { FieldContext, FieldProposal, LinkProposal } from '../definitions/referenceDefinition';
 import { referenceDefinitions } from '../definitions/referenceDefinitions';
 import type { ReferenceRecord } from '../entries';
+import { listLinkedRelations } from './linkedRelations';
 import {
   isChange,
   proposeName,
@@ -53,6 +55,8 @@ export interface LinkRow<Kind extends LinkableKind = LinkableKind> extends LinkP
 export interface Review<Kind extends LinkableKind = LinkableKind> {
   fields: FieldRow<Kind>[];
   links: LinkRow<Kind>[];
+  /** The relations among the ticked `links` that Apply adds, with entry ids at both ends. */
+  linkedRelations: Relation[];
   naming: NamingContext;
 }
 
@@ -109,9 +113,19 @@ export function buildReview<Kind extends LinkableKind>(
   const name = nameRow.isChecked ? nameRow.text : nameRow.currentText || nameRow.text;
   const context = { ...naming, name, isStored: notebook.isStored };
   const otherRows = proposeOtherFields(record, content.values, context).map(createRow);
+  const links = buildLinkRows(input, choices, context);
+  const relations = listLinkedRelations(links.filter(({ isChecked }) => isChecked));
+  const relationRow = createRow({
+    id: 'linkedRelations',
+    label: naming.t('fetch.linkedRelations'),
+    text: relations.length > 0 ? naming.t('fetch.relationCount', { count: relations.length }) : '',
+    currentText: '',
+    getChanges: () => ({}),
+  });
   return {
-    fields: isChange(nameRow) ? [nameRow, ...otherRows] : otherRows,
-    links: buildLinkRows(input, choices, context),
+    fields: [nameRow, ...otherRows, relationRow].filter(isChange),
+    links,
+    linkedRelations: relationRow.isChecked ? relations : [],
     naming,
   };
 }
