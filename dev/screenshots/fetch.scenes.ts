@@ -61,6 +61,31 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'castle',
+    async open(page, t, capture) {
+      await openTab(page, t, 'Places');
+      await openSheet(page, t, '岐阜城');
+      await pickMatch(page, t, /岐阜城/);
+      await capture('review');
+      await applyReview(page);
+      await capture('applied');
+    },
+  },
+  {
+    name: 'event',
+    async open(page, t, capture) {
+      await openTab(page, t, 'Places');
+      await tap(page, t('records.kinds.event'), 'radio');
+      await tap(page, t('common.add'));
+      await fillField(page, t('records.title'), '本能寺');
+      await tap(page, t('fetch.action'));
+      await pickMatch(page, t, /本能寺の変/);
+      await capture('review');
+      await applyReview(page);
+      await capture('applied');
+    },
+  },
+  {
     name: 'work',
     async open(page, t, capture) {
       await openTab(page, t, 'Journal');

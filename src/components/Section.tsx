@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TextLink } from './TextLink';
 
 interface SectionProps {
   title: string;
@@ -22,13 +22,7 @@ export function Section({ title, action, accessory, children }: SectionProps): R
           {title}
         </Text>
         {accessory}
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" color="accent">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {action && <TextLink {...action} />}
       </View>
       {children}
     </View>
@@ -39,11 +33,4 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm, marginTop: spacing.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   title: { flexGrow: 1 },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    marginVertical: -spacing.sm,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -43,7 +43,9 @@ export function StackHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing ?? <View style={styles.spacer} />}
+      </View>
     </View>
   );
 }
@@ -51,7 +53,9 @@ export function StackHeader({
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // The sides keep their width, and share the remaining space around the title.
-  side: { flexGrow: 1, flexShrink: 0, flexDirection: 'row', alignItems: 'center', minWidth: 48 },
+  side: { flexGrow: 1, flexShrink: 0, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
+  // As wide as the back button, which keeps the title centred.
+  spacer: { width: MIN_TOUCH_SIZE },
   title: { flexShrink: 1 },
 });

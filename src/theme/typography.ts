@@ -4,7 +4,8 @@ export const DISPLAY_FONT_FAMILY = 'ZenOldMincho_700Bold';
 
 const SYSTEM_SERIF: TextStyle = {
   fontFamily: Platform.select({ ios: 'ui-serif', default: 'serif' }),
-  fontWeight: '700',
+  // The Latin letters of Zen Old Mincho Bold are lighter than a system bold.
+  fontWeight: '500',
 };
 const MACRON_PATTERN = /[āēīōū]/i;
 

@@ -17,7 +17,7 @@ import { RelationError } from '@/lib/domain/relation';
 import { spacing } from '@/theme';
 
 import { Button } from '../Button';
-import { ErrorViewRefContext } from '../fields/FieldError';
+import { RegisterErrorViewContext } from '../fields/FieldError';
 import { Notice } from '../Notice';
 import { StackHeader } from '../StackHeader';
 import { EditorPromptSheet } from './EditorPromptSheet';
@@ -101,7 +101,9 @@ export function EditorForm<Kind extends RecordKind>({
           )}
           <FormProvider {...editor.form}>
             <EditorContext value={editor.context}>
-              <ErrorViewRefContext value={registerErrorView}>{children}</ErrorViewRefContext>
+              <RegisterErrorViewContext value={registerErrorView}>
+                {children}
+              </RegisterErrorViewContext>
             </EditorContext>
           </FormProvider>
           {isStored && (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useEditorContext } from '@/hooks/editor/useEditorContext';
 import { concatNotebooks } from '@/lib/domain/notebook';
+import { summarizeNewRecords } from '@/lib/domain/records/summarizeRecords';
 
 import { MenuRow } from '../MenuRow';
 import {
@@ -18,7 +19,7 @@ interface AddLinkRowProps extends Pick<RecordPickerProps, 'kinds' | 'isMultiple'
 
 /** Opens a picker from a form. Records that are created in it are stored when the form is saved. */
 export function AddLinkRow({ label, onPick, ...pickerProps }: AddLinkRowProps): ReactNode {
-  const { updateAdditions } = useEditorContext();
+  const { additions, updateAdditions } = useEditorContext();
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -27,8 +28,9 @@ export function AddLinkRow({ label, onPick, ...pickerProps }: AddLinkRowProps): 
         <RecordPickerSheet
           {...pickerProps}
           title={label}
+          pendingRecords={summarizeNewRecords(additions.records)}
           onPick={(records, newRecords) => {
-            updateAdditions((additions) => concatNotebooks(additions, newRecords));
+            updateAdditions((current) => concatNotebooks(current, newRecords));
             onPick(records);
           }}
           onClose={() => setIsPicking(false)}

@@ -10,6 +10,7 @@ import { getDefaultCalendar } from '@/lib/domain/histDate';
 import { parseHistDate } from '@/lib/domain/parseHistDate';
 import { spacing } from '@/theme';
 
+import { TextLink } from '../TextLink';
 import { DateOptions } from './DateOptions';
 import { FieldError } from './FieldError';
 import { FieldFrame } from './FieldFrame';
@@ -43,13 +44,27 @@ export function DateField<Values extends FieldValues>({
   const changeYear = (year: string): void => {
     const isCalendarChosen = date !== null && date.calendar !== getDefaultCalendar(date.year);
     const calendar = isCalendarChosen || !date ? input.calendar : undefined;
-    setValue({ ...input, year, calendar, eraText: undefined });
+    // A whole date replaces the previous one, and says itself whether it is approximate.
+    const typed = parseHistDate(year);
+    const approx = typed.success && typed.date.month ? undefined : input.approx;
+    setValue({ ...input, year, calendar, approx, eraText: undefined });
   };
 
   const finishYear = (): void => {
     if (typeof input.year === 'string' && result.success && value) setValue(result.date);
     void trigger(fieldProps.name);
   };
+
+  const clearButton = [input.year, input.month, input.day].some(Boolean) && (
+    <TextLink
+      label={t('editor.date.clear')}
+      aria-label={`${label}: ${t('editor.date.clear')}`}
+      onPress={() => {
+        setValue(null);
+        void trigger(fieldProps.name);
+      }}
+    />
+  );
 
   const renderPart = (part: 'month' | 'day'): ReactNode => (
     <Input
@@ -67,7 +82,7 @@ export function DateField<Values extends FieldValues>({
   );
 
   return (
-    <FieldFrame label={label} isFetched={isFetched}>
+    <FieldFrame label={label} isFetched={isFetched} accessory={clearButton}>
       <View style={styles.parts}>
         <Input
           aria-label={`${label}: ${t('editor.date.year')}`}

@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
@@ -7,19 +7,15 @@ import { spacing } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** A ref callback through which an editor learns of the errors on screen, to scroll to one. */
-export const ErrorViewRefContext = createContext<((view: View) => () => void) | null>(null);
+/** Tells an editor of an error on screen, to scroll to. It returns the function that undoes that. */
+export const RegisterErrorViewContext = createContext<((view: View) => () => void) | null>(null);
 
 export function FieldError({ text }: { text: string }): ReactNode {
-  const registerView = useContext(ErrorViewRefContext);
+  const registerView = useContext(RegisterErrorViewContext);
+  const viewRef = useRef<View>(null);
+  useEffect(() => (viewRef.current ? registerView?.(viewRef.current) : undefined), [registerView]);
   return (
-    <View
-      ref={registerView}
-      role="alert"
-      aria-live="polite"
-      collapsable={false}
-      style={styles.error}
-    >
+    <View ref={viewRef} role="alert" aria-live="polite" collapsable={false} style={styles.error}>
       <Icon glyph={CircleAlert} color="error" size={16} />
       <Text variant="callout" color="error" style={styles.text}>
         {text}

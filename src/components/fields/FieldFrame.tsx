@@ -17,18 +17,27 @@ interface FieldFrameProps {
   label: string;
   errorText?: string;
   isFetched?: boolean;
+  /** Stands at the end of the label's line. */
+  accessory?: ReactNode;
   children: ReactNode;
 }
 
 /** The label above a control, and the error below it. */
-export function FieldFrame({ label, errorText, isFetched, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  label,
+  errorText,
+  isFetched,
+  accessory,
+  children,
+}: FieldFrameProps): ReactNode {
   return (
     <View style={styles.field}>
       <View style={styles.header}>
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="textSecondary" style={styles.label}>
           {label}
         </Text>
         {isFetched && <FetchedMark />}
+        {accessory}
       </View>
       {children}
       {errorText !== undefined && <FieldError text={errorText} />}
@@ -48,7 +57,8 @@ export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): R
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  label: { flexGrow: 1, flexShrink: 1 },
   pair: { flexDirection: 'row', gap: spacing.md },
   half: { flex: 1 },
 });

@@ -10,6 +10,8 @@ export interface TextFieldProps<Values extends FieldValues>
   extends FieldProps<Values, FieldPath<Values>>, InputProps {
   label: string;
   getSuffix?: (text: string) => string | null;
+  /** Rewrites the text when the field loses focus. */
+  normalizeText?: (text: string) => string;
 }
 
 /** Edits a text or a number. The form holds the typed text, which the schema converts. */
@@ -18,6 +20,8 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   getSuffix,
+  normalizeText,
+  onBlur,
   ...props
 }: TextFieldProps<Values>): ReactNode {
   const { value, setValue, errorText, isFetched } = useField<
@@ -34,6 +38,11 @@ export function TextField<Values extends FieldValues>({
         {...props}
         value={text}
         onChangeText={setValue}
+        onBlur={(event) => {
+          const normalizedText = normalizeText?.(text) ?? text;
+          if (normalizedText !== text) setValue(normalizedText);
+          onBlur?.(event);
+        }}
         isInvalid={errorText !== undefined}
         isFetched={isFetched}
       />

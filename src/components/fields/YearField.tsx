@@ -11,7 +11,19 @@ function getEraSuffix(text: string): string | null {
   return result.success ? formatEraYear(result.date) : null;
 }
 
+function normalizeYear(text: string): string {
+  const result = parseHistDate(text);
+  return result.success ? String(result.date.year) : text;
+}
+
 /** A year on its own, with its era beside it. */
 export function YearField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactNode {
-  return <TextField inputMode="numeric" getSuffix={getEraSuffix} {...props} />;
+  return (
+    <TextField
+      inputMode="numeric"
+      getSuffix={getEraSuffix}
+      normalizeText={normalizeYear}
+      {...props}
+    />
+  );
 }

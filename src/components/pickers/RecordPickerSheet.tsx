@@ -12,7 +12,7 @@ import { concatNotebooks, createNotebook, type Notebook } from '@/lib/domain/not
 import { recordDefinitions } from '@/lib/domain/records/recordDefinitions';
 import type { LinkableKind, RecordLink } from '@/lib/domain/records/recordKind';
 import type { RecordSummary } from '@/lib/domain/records/recordSummary';
-import { parseSearchQuery } from '@/lib/domain/search';
+import { matchesSearchTerms, parseSearchQuery } from '@/lib/domain/search';
 import { spacing } from '@/theme';
 
 import { Badge } from '../Badge';
@@ -22,12 +22,15 @@ import { Chip, ChipBar } from '../Chip';
 import { PagedListView } from '../lists/PagedListView';
 import { RecordRow } from '../records/RecordRow';
 import { SearchField } from '../SearchField';
+import { DiscardSheet } from '../sheets/DiscardSheet';
 import { Sheet } from '../sheets/Sheet';
 import { QueryView } from '../states/QueryView';
 import { Text } from '../Text';
 import { CreateRow } from './CreateRow';
 
 export type PickedRecord = RecordLink<LinkableKind> & { name: string };
+
+type PickableRecord = RecordSummary & { kind: LinkableKind };
 
 interface Selection extends PickedRecord {
   /** Holds the record itself if it is not stored yet. */
@@ -40,6 +43,8 @@ export interface RecordPickerProps {
   isMultiple?: boolean;
   /** Records that are shown as already added. */
   excludedIds?: readonly string[];
+  /** Records that the open form will create. They are listed before the stored ones. */
+  pendingRecords?: readonly RecordSummary[];
   /** Whether only stored records can be picked, as for a filter. */
   isCreationDisabled?: boolean;
   /** `additions` holds the picked records that were named here. The caller stores them. */
@@ -48,18 +53,29 @@ export interface RecordPickerProps {
   onClose: () => void;
 }
 
+function getNames(record: RecordSummary): string[] {
+  const names = record.kind === 'warlord' ? [record, ...record.aliases] : [record];
+  return names.flatMap(({ name, kana }) => [name, kana]);
+}
+
 /** Searches the notebook, and creates a missing record from the typed name. */
 export function RecordPickerSheet(props: RecordPickerProps): ReactNode {
-  const { kinds, isMultiple, excludedIds = [], onPick, onClose } = props;
+  const { kinds, isMultiple, excludedIds = [], pendingRecords = [], onPick, onClose } = props;
   const { t } = useLocalization();
   const { createId } = useServices();
   const [kind, setKind] = useState(kinds[0]);
   const [selections, setSelections] = useState<Selection[]>([]);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { text, debouncedText, setText } = useSearchText();
   const query = usePagedList(
     createRecordListSource({ kind, order: 'reading', searchText: debouncedText }),
   );
   const searchTerms = parseSearchQuery(debouncedText);
+  const pendingMatches = pendingRecords.filter(
+    (record): record is PickableRecord =>
+      record.kind === kind && matchesSearchTerms(getNames(record), searchTerms),
+  );
+  const isEmpty = query.data?.sections.length === 0 && pendingMatches.length === 0;
 
   const finishPicking = (picked: Selection[]): void => {
     onClose();
@@ -81,7 +97,7 @@ export function RecordPickerSheet(props: RecordPickerProps): ReactNode {
     setText('');
   };
 
-  const renderRow = (record: RecordSummary & { kind: LinkableKind }): ReactNode => {
+  const renderRow = (record: PickableRecord): ReactNode => {
     const isAdded = excludedIds.includes(record.id);
     const isSelected = selections.some(({ id }) => id === record.id);
     const checkMark = isMultiple && <CheckMark isChecked={isSelected} />;
@@ -98,6 +114,9 @@ export function RecordPickerSheet(props: RecordPickerProps): ReactNode {
     );
   };
 
+  const pendingRows = pendingMatches.map((record) => (
+    <View key={record.id}>{renderRow(record)}</View>
+  ));
   const footer = selections.length > 0 && (
     <Button
       label={t('records.pickerConfirm', { count: selections.length })}
@@ -106,69 +125,78 @@ export function RecordPickerSheet(props: RecordPickerProps): ReactNode {
   );
 
   return (
-    <Sheet isTall title={props.title} onClose={onClose} footer={footer}>
-      <SearchField
-        placeholder={t(`records.searchPlaceholders.${kind}`)}
-        value={text}
-        onChangeText={setText}
-        style={styles.inset}
-      />
-      {kinds.length > 1 && (
-        <ChipBar>
-          {kinds.map((option) => (
-            <Chip
-              key={option}
-              label={t(`records.kinds.${option}`)}
-              isSelected={option === kind}
-              onPress={() => setKind(option)}
-            />
-          ))}
-        </ChipBar>
-      )}
-      {!props.isCreationDisabled && (
-        <CreateRow
-          text={text}
-          schema={nameSchema}
-          getLabel={(name) => t('common.addNamed', { name })}
-          onCreate={createRecord}
+    <>
+      <Sheet
+        isTall
+        title={props.title}
+        onClose={() => (selections.length > 0 ? setIsDiscarding(true) : onClose())}
+        footer={footer}
+      >
+        <SearchField
+          placeholder={t(`records.searchPlaceholders.${kind}`)}
+          value={text}
+          onChangeText={setText}
+          style={styles.inset}
         />
-      )}
-      <View style={styles.list}>
-        <QueryView query={query}>
-          {(list) =>
-            list.sections.length > 0 ? (
-              <PagedListView list={list} renderRow={renderRow} />
-            ) : (
-              <Text color="textSecondary" isCentered style={styles.hint}>
-                {t(
-                  debouncedText || props.isCreationDisabled
-                    ? 'records.pickerNoResults'
-                    : 'records.pickerEmpty',
-                )}
-              </Text>
-            )
-          }
-        </QueryView>
-      </View>
-      {selections.length > 0 && (
-        <ChipBar>
-          {selections.map((selection) => (
-            <Chip
-              key={selection.id}
-              label={selection.name}
-              aria-label={t('common.remove', { name: selection.name })}
-              trailingGlyph={X}
-              onPress={() => toggleSelection(selection)}
-            />
-          ))}
-        </ChipBar>
-      )}
-    </Sheet>
+        {kinds.length > 1 && (
+          <ChipBar>
+            {kinds.map((option) => (
+              <Chip
+                key={option}
+                label={t(`records.kinds.${option}`)}
+                isSelected={option === kind}
+                onPress={() => setKind(option)}
+              />
+            ))}
+          </ChipBar>
+        )}
+        <View style={isEmpty ? undefined : styles.list}>
+          {isEmpty ? (
+            <Text color="textSecondary" isCentered style={styles.hint}>
+              {t(
+                debouncedText || props.isCreationDisabled
+                  ? 'records.pickerNoResults'
+                  : 'records.pickerEmpty',
+              )}
+            </Text>
+          ) : (
+            <QueryView query={query}>
+              {(list) => (
+                <PagedListView list={list} renderRow={renderRow} header={<>{pendingRows}</>} />
+              )}
+            </QueryView>
+          )}
+        </View>
+        {/* Below the matches, so that the first row is never the one that makes a duplicate. */}
+        {!props.isCreationDisabled && (
+          <CreateRow
+            text={text}
+            schema={nameSchema}
+            getLabel={(name) => t('common.addNamed', { name })}
+            onCreate={createRecord}
+          />
+        )}
+        {selections.length > 0 && (
+          <ChipBar>
+            {selections.map((selection) => (
+              <Chip
+                key={selection.id}
+                label={selection.name}
+                aria-label={t('common.remove', { name: selection.name })}
+                trailingGlyph={X}
+                onPress={() => toggleSelection(selection)}
+              />
+            ))}
+          </ChipBar>
+        )}
+      </Sheet>
+      {isDiscarding && <DiscardSheet onDiscard={onClose} onKeep={() => setIsDiscarding(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   inset: { marginHorizontal: spacing.lg },
   list: { flex: 1 },
-  hint: { padding: spacing.xl },
+  hint: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });

@@ -8,6 +8,7 @@ import { translateIssue } from '@/lib/i18n/translateIssue';
 import { Button } from '../Button';
 import { FieldFrame } from '../fields/FieldFrame';
 import { Input } from '../fields/Input';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet } from './Sheet';
 
 interface NameSheetProps {
@@ -31,28 +32,32 @@ export function NameSheet({
   const { t } = useLocalization();
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const result = schema.safeParse(name);
   const issue = isSubmitted ? result.error?.issues[0] : undefined;
 
   const submitName = (): void => (result.success ? onSubmit(result.data) : setIsSubmitted(true));
 
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={submitName} />}
-    >
-      <FieldFrame label={label} errorText={issue && translateIssue(issue.message, t)}>
-        <Input
-          aria-label={label}
-          autoFocus
-          enterKeyHint="done"
-          isInvalid={issue !== undefined}
-          value={name}
-          onChangeText={setName}
-          onSubmitEditing={submitName}
-        />
-      </FieldFrame>
-    </Sheet>
+    <>
+      <Sheet
+        title={title}
+        onClose={() => (name === initialName ? onClose() : setIsDiscarding(true))}
+        footer={<Button label={t('common.save')} onPress={submitName} />}
+      >
+        <FieldFrame label={label} errorText={issue && translateIssue(issue.message, t)}>
+          <Input
+            aria-label={label}
+            autoFocus
+            enterKeyHint="done"
+            isInvalid={issue !== undefined}
+            value={name}
+            onChangeText={setName}
+            onSubmitEditing={submitName}
+          />
+        </FieldFrame>
+      </Sheet>
+      {isDiscarding && <DiscardSheet onDiscard={onClose} onKeep={() => setIsDiscarding(false)} />}
+    </>
   );
 }

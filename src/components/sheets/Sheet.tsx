@@ -70,7 +70,7 @@ function SheetFrame({ title, onClose, leading, footer, isTall, children }: Sheet
                   role="heading"
                   numberOfLines={3}
                   isCentered
-                  style={styles.fill}
+                  style={styles.title}
                 >
                   {title}
                 </Text>
@@ -126,6 +126,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.border,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  title: { flex: 1, paddingVertical: spacing.xs },
   leading: { width: MIN_TOUCH_SIZE },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   tallContent: { flex: 1, gap: spacing.sm },

@@ -38,7 +38,7 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      <View style={styles.group}>
+      <View style={[styles.group, styles.actions]}>
         {actions
           .filter((action) => !!action)
           .map((action, index) => (
@@ -50,7 +50,14 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', gap: spacing.xl, padding: spacing.xxl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
   centered: { justifyContent: 'center', paddingTop: spacing.sm },
-  group: { width: '100%', maxWidth: 320, gap: spacing.sm },
+  group: { width: '100%', maxWidth: 344, gap: spacing.sm },
+  actions: { paddingHorizontal: spacing.lg },
 });

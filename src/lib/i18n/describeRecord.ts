@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { formatEraYear } from '@/lib/domain/era';
 import {
   formatEraDate,
   formatHistDate,
@@ -57,9 +58,16 @@ function formatTopCastleNumber(number: number | null, t: TFunction): string {
   });
 }
 
-/** Returns the full date, followed by its era notation. */
+/** "1582, month 6, day 2 · 天正10年6月2日", or "1582年（天正10年）6月2日" in Japanese. */
 export function formatDateWithEra(date: HistDate | null, language: Language): string {
-  return date ? joinCaption([formatHistDate(date, language), formatEraDate(date)]) : '';
+  if (!date) return '';
+  const text = formatHistDate(date, language);
+  const eraYear = formatEraYear(date);
+  const eraDate = formatEraDate(date);
+  const isMonthRepeated = language === 'ja' && eraDate !== eraYear;
+  return isMonthRepeated
+    ? text.replace('年', () => `年（${eraYear}）`)
+    : joinCaption([text, eraDate]);
 }
 
 export function describeParticipation(

@@ -103,7 +103,7 @@ test('the export saves the captured image to the photo library', async () => {
   await openExportSheet({ saveToPhotoLibrary });
   await pressWhenCaptured('Save to photos');
 
-  expect(await screen.findByText('Saved to your photo library.')).toBeVisible();
+  expect(await screen.findByText('Saved to your photo library')).toBeVisible();
   expect(saveToPhotoLibrary).toHaveBeenCalledWith(CAPTURED_IMAGE_URI);
 });
 

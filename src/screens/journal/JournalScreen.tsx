@@ -17,10 +17,11 @@ export function JournalScreen(): ReactNode {
   const { t } = useLocalization();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('entries');
   const { data: hasEntries, isError } = useHasRecords('journalEntry');
+  const { data: hasWorks } = useHasRecords('work');
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Journal')} />
-      {(hasEntries || isError || segment === 'works') && (
+      {(hasEntries || hasWorks || isError || segment === 'works') && (
         <SegmentedControl
           options={SEGMENTS}
           value={segment}

@@ -24,10 +24,10 @@ test('Share hands over the full-size file of the photo on screen', async () => {
   });
 });
 
-test('Save to library saves the photo that was tapped, and says so', async () => {
+test('Save to photos saves the photo that was tapped, and says so', async () => {
   const saveToPhotoLibrary = jest.fn(async () => 'saved');
   await openSecondPhoto({ saveToPhotoLibrary });
-  await press('Save to library');
+  await press('Save to photos');
 
   await screen.findByText('Saved to your photo library');
   expect(readTestImage(saveToPhotoLibrary.mock.calls[0][0]).name).toBe('b');
@@ -36,7 +36,7 @@ test('Save to library saves the photo that was tapped, and says so', async () =>
 test('a denied library permission leads to the system settings', async () => {
   const openSystemSettings = jest.fn(async () => undefined);
   await openSecondPhoto({ saveToPhotoLibrary: async () => 'permissionDenied', openSystemSettings });
-  await press('Save to library');
+  await press('Save to photos');
   await press('Open system settings');
 
   expect(openSystemSettings).toHaveBeenCalledTimes(1);
@@ -44,7 +44,7 @@ test('a denied library permission leads to the system settings', async () => {
 
 test('a failed save is reported', async () => {
   await openSecondPhoto({ saveToPhotoLibrary: () => Promise.reject(new Error('Write failed')) });
-  await press('Save to library');
+  await press('Save to photos');
 
   expect(await screen.findByText('The photo could not be saved to your library.')).toBeVisible();
 });

@@ -73,6 +73,34 @@ test('a lord who is created in the picker is saved with the castle', async () =>
   ]);
 });
 
+test('a lord who was created in this form can be picked again, and is saved once', async () => {
+  const services = await openSegment('Castles');
+  await press('Add');
+  await fillField('Name', '上田城');
+  await press('Add a lord');
+  await searchFor('真田昌幸');
+  await press('Add “真田昌幸”');
+  await press('Add a lord');
+  await press(/^(?!Remove).*真田昌幸$/);
+  await press('Save');
+  await screen.findByRole('button', { name: 'Edit' });
+
+  const { warlord, castle } = (await readStoredNotebook(services)).records;
+  expect(warlord).toHaveLength(1);
+  expect(castle[0].lords.map(({ warlordId }) => warlordId)).toEqual([warlord[0].id, warlord[0].id]);
+});
+
+test('closing a picker asks before it discards the ticked warlords', async () => {
+  await openSegment('Events', createNotebook({ warlord: [buildRecord('warlord', '明智光秀')] }));
+  await press('Add');
+  await press('Add warlords');
+  await press(/明智光秀/, 'checkbox');
+  await press('Close');
+  await press('Keep editing');
+
+  expect(screen.getByRole('checkbox', { name: /明智光秀/ })).toBeChecked();
+});
+
 test('saving opens the collapsed row of a lord whose years are out of order', async () => {
   await openSegment('Castles', createSampleNotebook());
   await press(/安土城/);

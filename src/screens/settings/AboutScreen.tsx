@@ -33,7 +33,15 @@ export function AboutScreen(): ReactNode {
         <Prose title={t('settings.about.dataTitle')} text={t('settings.about.dataMessage')} />
         <Prose title={t('settings.about.catalogTitle')} text={t('settings.about.catalogMessage')} />
         <Section title={t('settings.about.creditsTitle')}>
-          <FactList facts={CREDITS.map(([source, licence]) => [licence, source])} />
+          <FactList
+            facts={CREDITS.map(([use, source, licence]) => [
+              `${t(`settings.about.creditUses.${use}`)} · ${licence}`,
+              source,
+            ])}
+          />
+          <Text variant="caption" color="textSecondary">
+            {t('settings.about.otherSources')}
+          </Text>
         </Section>
       </ScreenScrollView>
     </Screen>

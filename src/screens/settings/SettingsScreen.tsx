@@ -42,22 +42,24 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           />
         </FieldFrame>
         <FieldFrame label={t('settings.notebook')}>
-          <Card isDivided>
+          <Card>
             <MenuRow
               hasChevron
               glyph={Tag}
               label={t('tags.title')}
               onPress={() => navigation.navigate('Tags')}
             />
-            <MenuRow
-              hasChevron
-              glyph={Info}
-              label={t('settings.about.title')}
-              onPress={() => navigation.navigate('About')}
-            />
           </Card>
         </FieldFrame>
         <DataSettings />
+        <Card>
+          <MenuRow
+            hasChevron
+            glyph={Info}
+            label={t('settings.about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
       </ScreenScrollView>
     </Screen>
   );

@@ -48,6 +48,17 @@ test('renaming a tag to another’s name, in any case or width, offers to merge 
   expect(await screen.findByText('Merge “trip” into “travel”?')).toBeVisible();
 });
 
+test('closing the rename sheet asks before it discards a typed name', async () => {
+  await openTags();
+  await press('Manage trip');
+  await press('Rename');
+  await fillField('Tag name', 'spring trip');
+  await press('Close');
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('Tag name')).toHaveDisplayValue('spring trip');
+});
+
 test('merging moves the records, and one that had both tags keeps one', async () => {
   await openTags();
   await press('Manage trip');

@@ -37,8 +37,8 @@ function WarlordContent({ record: warlord, links }: WarlordDetail): ReactNode {
       <TagLinks tagIds={warlord.tagIds} />
       <FactList
         facts={[
-          [t('warlords.born'), formatDetails(warlord.birthDate)],
-          [t('warlords.died'), formatDetails(warlord.deathDate)],
+          [t('warlords.life.birth'), formatDetails(warlord.birthDate)],
+          [t('warlords.life.death'), formatDetails(warlord.deathDate)],
         ]}
       />
       <AliasHistory aliases={warlord.aliases} />

@@ -75,7 +75,7 @@ export const en = {
     },
     added: '{{count, number}} added',
     updated: '{{count, number}} updated',
-    removed: '{{count, number}} removed',
+    removed: '{{count, number}} deleted',
     noChanges: 'Nothing will change. Your notebook already has everything in this backup.',
     rewritten: 'Text that will change',
     skipped: 'Left out: these would make a warlord their own ancestor',
@@ -221,8 +221,8 @@ export const ja: Translation<typeof en> = {
     checking: 'バックアップを確認中',
     failed: '読み込めませんでした',
     chooseAgain: '選び直す',
-    previewTitle: '読み込む内容の確認',
-    exportedAt: '{{date}} に書き出し',
+    previewTitle: '読み込む内容を確認',
+    exportedAt: '{{date}}に書き出し',
     modes: { merge: '統合', replace: '置き換え' },
     modeMessages: {
       merge:
@@ -276,7 +276,7 @@ export const ja: Translation<typeof en> = {
     caption: 'ノートを以前の状態に戻す',
     message:
       '変更のあった直近7日分と、読み込み・復元・アプリ更新の直前の状態を自動で残します。端末の中にあるため、バックアップの代わりにはなりません。',
-    emptyTitle: '復元ポイントはまだありません',
+    emptyTitle: '復元ポイントは未作成',
     emptyMessage: 'ノートを変更した日と、バックアップを読み込む前に自動で保存されます。',
     reasons: {
       daily: '毎日の自動保存',
@@ -286,10 +286,8 @@ export const ja: Translation<typeof en> = {
     },
     unreadable: '読み取れません',
     confirmTitle: 'ノートを復元しますか？',
-    confirmMessage:
-      '項目と写真が {{date}} の状態に戻ります。今の状態は復元ポイントとして残ります。',
-    confirmDamagedMessage:
-      '項目と写真が {{date}} の状態に戻ります。開けなかったファイルも残します。',
+    confirmMessage: '項目と写真が{{date}}の状態に戻ります。今の状態は復元ポイントとして残ります。',
+    confirmDamagedMessage: '項目と写真が{{date}}の状態に戻ります。開けなかったファイルも残します。',
     confirm: '復元する',
     running: '復元中',
     failed: '復元できませんでした',
@@ -301,13 +299,13 @@ export const ja: Translation<typeof en> = {
       '開けなかったノートのSQLiteファイルです。パソコンの復旧ツールで読み出せることがあります。削除するまでは、写真も端末に残ります。',
   },
   recovery: {
-    damagedTitle: 'ノートを開けませんでした',
+    damagedTitle: 'ノートを開けません',
     damagedMessage:
       'データの初期化や削除はしていません。再試行するか、復元ポイントやバックアップから戻せます。どの場合も今のファイルは残します。',
     newerTitle: 'アプリの更新が必要です',
     newerMessage:
       'このノートは、新しいバージョンのアプリで保存されています。アプリを更新すると開けます。内容は変更していません。',
-    diskFullTitle: '端末の空き容量が足りません',
+    diskFullTitle: '空き容量が足りません',
     diskFullMessage: '空きを増やすとノートを開けます。内容は変更していません。',
   },
   deleteAll: {
@@ -323,7 +321,8 @@ export const ja: Translation<typeof en> = {
   },
   undo: {
     done: '「{{name}}」を元に戻しました',
-    partly: '「{{name}}」を元に戻しました。その後の変更により、リンク{{count}}件は戻せませんでした',
+    partly:
+      '「{{name}}」を元に戻しました。その後の変更により、つながり{{count}}件は戻せませんでした',
     failed: '「{{name}}」を元に戻せませんでした',
   },
 };

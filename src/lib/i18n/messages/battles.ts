@@ -23,13 +23,13 @@ export const en = {
   rolePlaceholder: 'Commander, vanguard…',
   addRole: 'Add a role',
   defectedTo: 'Went over to',
-  noDefection: 'Did not',
+  noDefection: 'Stayed loyal',
   participantCount: '{{count}} warlords',
   participantCount_one: '1 warlord',
 };
 
 export const ja: Translation<typeof en> = {
-  emptyTitle: '最初の合戦を記しましょう',
+  emptyTitle: 'あの合戦を書きとめる',
   emptyMessage: '年月日や陣営、どの武将がどちらについたかを記録できます。',
   place: '場所',
   outcome: '結果',

@@ -2,7 +2,7 @@ import type { Translation } from './messages';
 
 export const en = {
   emptyTitle: 'Every castle has a story',
-  emptyMessage: 'Note where it stands, who held it, and whether you have climbed it yet.',
+  emptyMessage: 'Note where it stands, who held it, and whether you have visited it yet.',
   location: 'Location',
   latitude: 'Latitude',
   longitude: 'Longitude',
@@ -35,7 +35,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  emptyTitle: '城を書きとめましょう',
+  emptyTitle: '気になる城を一冊に',
   emptyMessage: '所在地や歴代城主、登城したかどうかを記録できます。',
   location: '所在地',
   latitude: '緯度',
@@ -49,7 +49,7 @@ export const ja: Translation<typeof en> = {
   formerName: '旧称',
   addFormerName: '旧称を追加',
   topCastleNumber: '100名城の番号（1〜200）',
-  useTopCastleNumber: 'No.{{number}}の名城です。番号を入れる',
+  useTopCastleNumber: 'この城の番号（No.{{number}}）を入力',
   onWishList: '行きたい城',
   markedVisited: '登城済み',
   markVisited: '登城済みにする',

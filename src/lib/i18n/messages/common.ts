@@ -79,7 +79,7 @@ export const ja: Translation<typeof en> = {
   loadErrorMessage: 'ノートの内容は変わっていません。もう一度お試しください。',
   writeError: '変更を保存できませんでした。もう一度お試しください。',
   diskFull: '端末の空き容量が足りません。空きを増やしてから、もう一度お試しください。',
-  deletedTitle: 'この項目はノートにありません',
+  deletedTitle: '項目が見つかりません',
   deletedMessage: 'すでに削除されています。',
   goBack: '前の画面に戻る',
   crashTitle: '問題が発生しました',

@@ -109,7 +109,7 @@ export const en = {
   label: 'Label (optional)',
   period: 'period {{number}}',
   addPeriod: 'Add another period',
-  merged: 'Merged with the relationship they already had.',
+  merged: 'Merged with the relationship they already had',
   relationErrors: {
     selfRelation: 'A warlord cannot be related to themselves',
     ancestryCycle: 'This would make a warlord their own ancestor',
@@ -121,11 +121,10 @@ export const en = {
   exportCredit: 'Sengoku History Notebook',
   saveImage: 'Save to photos',
   shareImage: 'Share',
-  imageSaved: 'Saved to your photo library.',
+  imageSaved: 'Saved to your photo library',
   imageError: 'The image could not be saved or shared. Check the free space and try again.',
-  permissionTitle: 'Allow saving to your photos',
-  permissionMessage:
-    'This app may not add images to your photo library. You can allow it in the system settings.',
+  permissionTitle: 'Photo access is off',
+  permissionMessage: 'To save an image to your photo library, allow access in the system settings.',
 };
 
 export const ja: Translation<typeof en> = {
@@ -158,7 +157,7 @@ export const ja: Translation<typeof en> = {
   zoomToFit: '全体を表示',
   openDetail: '詳細を開く',
 
-  noNodesTitle: 'だれから描きますか？',
+  noNodesTitle: '誰から描きますか？',
   noNodesMessage: '武将を追加し、武将から武将へなぞって関係を結びます。',
   addWarlords: '武将を追加',
   arrange: '自動で整列',
@@ -175,7 +174,7 @@ export const ja: Translation<typeof en> = {
   previousYear: '前の年',
   nextYear: '次の年',
 
-  noRootTitle: 'だれの家系図ですか？',
+  noRootTitle: '誰の家系図ですか？',
   noRootMessage: '中心にする武将を選ぶと、登録した家族から家系図ができます。',
   chooseWarlord: '武将を選ぶ',
   makeRoot: '中心にする',
@@ -230,7 +229,7 @@ export const ja: Translation<typeof en> = {
   label: 'ラベル（任意）',
   period: '期間{{number}}',
   addPeriod: '期間を追加',
-  merged: '登録済みの関係にまとめました。',
+  merged: '登録済みの関係にまとめました',
   relationErrors: {
     selfRelation: '同じ武将どうしの関係は登録できません',
     ancestryCycle: '武将が自分自身の先祖になってしまいます',
@@ -242,8 +241,8 @@ export const ja: Translation<typeof en> = {
   exportCredit: '戦国ノート',
   saveImage: '写真に保存',
   shareImage: '共有',
-  imageSaved: '写真ライブラリに保存しました。',
+  imageSaved: '写真ライブラリに保存しました',
   imageError: '画像を保存・共有できませんでした。空き容量を確認して、もう一度お試しください。',
-  permissionTitle: '写真への保存を許可してください',
-  permissionMessage: '写真ライブラリへの追加が許可されていません。端末の設定から許可できます。',
+  permissionTitle: '写真にアクセスできません',
+  permissionMessage: '画像を写真ライブラリに保存するには、端末の設定でアクセスを許可してください。',
 };

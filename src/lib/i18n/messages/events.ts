@@ -5,13 +5,13 @@ export const en = {
   emptyMessage: 'Keep the edicts, betrayals and councils that turned history.',
   kind: 'Kind',
   summaryPlaceholder: 'What happened?',
-  people: 'People',
+  people: 'Warlords involved',
 };
 
 export const ja: Translation<typeof en> = {
   emptyTitle: '時代を動かした出来事',
-  emptyMessage: '政策や事件を、かかわった武将といっしょに記録できます。',
+  emptyMessage: '政策や事件を、関わった武将と一緒に記録できます。',
   kind: '種類',
   summaryPlaceholder: '何が起きた？',
-  people: 'かかわった人物',
+  people: '関わった武将',
 };

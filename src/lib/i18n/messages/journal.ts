@@ -49,7 +49,7 @@ export const en = {
       'This phone is out of storage, so {{count}} photos were not added. Your text and the other photos are still here. Free some space, then retry.',
     diskFull_one:
       'This phone is out of storage, so one photo was not added. Your text and the other photos are still here. Free some space, then retry.',
-    pickerError: 'No photo came through. Please try again.',
+    pickerError: 'No photo was received. Please try again.',
     deniedTitles: { camera: 'Camera access is off', library: 'Photo access is off' },
     deniedMessage:
       'To add photos this way, allow access in the system settings. You can still save this entry without them.',
@@ -57,7 +57,7 @@ export const en = {
   viewer: {
     share: 'Share',
     shareError: 'The photo could not be shared.',
-    save: 'Save to library',
+    save: 'Save to photos',
     saved: 'Saved to your photo library',
     saveError: 'The photo could not be saved to your library.',
     deniedMessage: 'To save a photo to your library, allow access in the system settings.',
@@ -66,9 +66,9 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   segments: { entries: '記録', works: '作品' },
-  emptyTitle: '最初の一歩を残そう',
+  emptyTitle: '最初の一歩を記録に',
   emptyMessage: '歩いた城、読んだ本、観たドラマを、写真と文章で残せます。',
-  browseWorks: '作品の一覧を見る',
+  browseWorks: '小説やドラマの作品一覧へ',
   logActions: { siteVisit: '訪問を記録', reading: '読書を記録', viewing: '視聴を記録' },
   suggestedTitles: {
     castleVisit: '{{name}}を訪ねて',
@@ -116,7 +116,7 @@ export const ja: Translation<typeof en> = {
   viewer: {
     share: '共有',
     shareError: '写真を共有できませんでした。',
-    save: 'ライブラリに保存',
+    save: '写真に保存',
     saved: '写真ライブラリに保存しました',
     saveError: '写真ライブラリに保存できませんでした。',
     deniedMessage: '写真をライブラリに保存するには、端末の設定でアクセスを許可してください。',

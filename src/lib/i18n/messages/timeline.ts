@@ -24,6 +24,6 @@ export const ja: Translation<typeof en> = {
   birth: '{{name}} 誕生',
   death: '{{name}} 没',
   histogram: '年代へ移動',
-  lifespansEmptyTitle: '同じ時代を生きたのは誰？',
+  lifespansEmptyTitle: '同じ時代を生きた人々',
   lifespansEmptyMessage: '武将に生没年を入れると、ひとつの軸の上で見比べられます。',
 };

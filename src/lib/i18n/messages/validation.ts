@@ -74,7 +74,7 @@ export const ja: Translation<typeof en> = {
   ambiguousDayMonthOrder: '月と日の順序が判別できません。年から入力してください（例：1582/6/2）。',
   dateRange: '期間ではなく、日付をひとつ入力してください。',
   unknownEra: 'その元号は見つかりません。',
-  ambiguousEra: '同じ読みの元号が複数あります。漢字で入力してください。',
+  ambiguousEra: '同じよみの元号が複数あります。漢字で入力してください。',
   eraYearOutOfRange: 'その元号にその年はありません。',
   eraYearMismatch: '和暦と西暦の年が一致しません。',
 };

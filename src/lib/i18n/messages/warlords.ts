@@ -41,14 +41,14 @@ export const en = {
     childBirth: '{{name}} was born',
     adoptedChild: 'Adopted {{name}}',
     adoptiveParent: 'Adopted by {{name}}',
-    other: 'Tie with {{name}}',
+    other: 'Relationship with {{name}}',
     child: 'Child',
   },
 };
 
 export const ja: Translation<typeof en> = {
-  emptyTitle: '好きな武将から始めましょう',
-  emptyMessage: '名前や生没年、別名を書きとめて、自分だけの武将録をつくれます。',
+  emptyTitle: 'まずは好きな武将から',
+  emptyMessage: '名前や生没年、別名を書きとめて、自分だけの武将録を作れます。',
   orders: { reading: 'よみ順', date: '生年順' },
   sortBy: { reading: 'よみ順に並べる', date: '生年順に並べる' },
   sectionIndex: '索引',
@@ -66,7 +66,7 @@ export const ja: Translation<typeof en> = {
     childhood: '幼名',
     common: '通称',
     formal: '諱',
-    posthumous: '戒名・諡',
+    posthumous: '法名・戒名',
     other: 'その他',
   },
   defection: '{{side}}に寝返り',
@@ -87,7 +87,7 @@ export const ja: Translation<typeof en> = {
     childBirth: '{{name}}が生まれる',
     adoptedChild: '{{name}}を養子に迎える',
     adoptiveParent: '{{name}}の養子となる',
-    other: '{{name}}との縁',
+    other: '{{name}}との関係',
     child: '子',
   },
 };

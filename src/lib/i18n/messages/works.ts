@@ -16,8 +16,8 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  emptyTitle: '心に残った作品を',
-  emptyMessage: '小説やドラマ、映画の感想を、登場する武将といっしょに残せます。',
+  emptyTitle: '心に残る作品の本棚',
+  emptyMessage: '小説やドラマ、映画の感想を、登場する武将と一緒に残せます。',
   type: '種類',
   creator: '作者・制作',
   year: '発表年',
