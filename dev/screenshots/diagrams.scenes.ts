@@ -26,11 +26,13 @@ export const scenes: Scene[] = [
       await page.getByAltText(t('diagrams.exportPreview')).waitFor();
       await capture('export');
       await tap(page, t('common.close'));
+      await waitForCamera(page);
       const from = await getNodeCenter(page, '豊臣秀吉');
       const to = await getNodeCenter(page, '浅井長政');
       await drag(page, from, to, { beforeRelease: () => capture('connect') });
       await capture('new-relation');
       await tap(page, t('common.close'));
+      await waitForCamera(page);
       const target = { x: from.x + 10, y: from.y - 70 };
       await longPressAndDrag(page, from, target, { beforeRelease: () => capture('move') });
       await tapAt(page, await getNodeCenter(page, '織田信長'));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '@/theme';
@@ -11,15 +11,16 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Scrolling content with the standard margins, which ends clear of the home bar. */
-export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
+export function ScreenScrollView(
+  props: Pick<ScrollViewProps, 'children' | 'onScroll' | 'scrollEventThrottle'>,
+): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useStyles().content, { paddingBottom: bottom + spacing.xxl }]}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

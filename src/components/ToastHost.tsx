@@ -1,8 +1,18 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { ToastContext, type Toast } from '@/hooks/useToast';
 import { createStyles, FLOATING_SHADOW, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
@@ -12,12 +22,27 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
 /** Clears the tab bar and the Add button above it. */
-const BOTTOM_OFFSET = 136;
+const RAISED_OFFSET = 136;
+
+const RaisedCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+
+/** Keeps toasts above the controls at the bottom of this screen, while the screen has focus. */
+export function useRaisedToasts(): void {
+  const setRaisedCount = useRequiredContext(RaisedCountContext, 'RaisedCountContext');
+  useFocusEffect(
+    useCallback(() => {
+      setRaisedCount((count) => count + 1);
+      return () => setRaisedCount((count) => count - 1);
+    }, [setRaisedCount]),
+  );
+}
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [raisedCount, setRaisedCount] = useState(0);
+  const offset = bottom + (raisedCount > 0 ? RAISED_OFFSET : spacing.lg);
 
   useEffect(() => {
     if (!toast) return;
@@ -31,11 +56,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <RaisedCountContext value={setRaisedCount}>{children}</RaisedCountContext>
       {toast && (
         <KeyboardStickyView
-          offset={{ opened: bottom + BOTTOM_OFFSET - spacing.lg }}
-          style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}
+          offset={{ opened: offset - spacing.lg }}
+          style={[styles.toast, { bottom: offset }]}
         >
           <Text
             variant="callout"

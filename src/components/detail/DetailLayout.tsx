@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRecordNavigation } from '@/hooks/useRecordNavigation';
@@ -10,6 +10,11 @@ import { Screen, ScreenScrollView } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { QueryView } from '../states/QueryView';
 
+/** The scroll offset from which the record's own heading is out of view. */
+const HEADING_END_OFFSET = 72;
+
+type DetailData = { record: { name: string } | { title: string } };
+
 interface DetailLayoutProps<Data> {
   link: RecordLink;
   query: UseQueryResult<Data | null>;
@@ -17,9 +22,18 @@ interface DetailLayoutProps<Data> {
 }
 
 /** The frame of every detail screen: Back, Edit, and the loading, error and deleted states. */
-export function DetailLayout<Data>({ link, query, children }: DetailLayoutProps<Data>): ReactNode {
+export function DetailLayout<Data extends DetailData>({
+  link,
+  query,
+  children,
+}: DetailLayoutProps<Data>): ReactNode {
   const { t } = useLocalization();
   const { openEditor } = useRecordNavigation();
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+  const record = query.data?.record;
+  const name = record && ('name' in record ? record.name : record.title);
+  // Showing the name does not render the content again.
+  const content = useMemo(() => query.data && children(query.data), [children, query.data]);
   const editButton = (
     <Button
       label={t('common.edit')}
@@ -30,9 +44,21 @@ export function DetailLayout<Data>({ link, query, children }: DetailLayoutProps<
   );
   return (
     <Screen>
-      <StackHeader trailing={query.data ? editButton : null} />
+      <StackHeader
+        title={isHeadingHidden ? name : undefined}
+        trailing={query.data ? editButton : null}
+      />
       <QueryView query={query}>
-        {(data) => <ScreenScrollView>{children(data)}</ScreenScrollView>}
+        {() => (
+          <ScreenScrollView
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) =>
+              setIsHeadingHidden(nativeEvent.contentOffset.y > HEADING_END_OFFSET)
+            }
+          >
+            {content}
+          </ScreenScrollView>
+        )}
       </QueryView>
     </Screen>
   );

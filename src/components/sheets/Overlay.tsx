@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
@@ -15,13 +16,27 @@ type SetOverlay = (id: string, content: ReactNode) => void;
 
 const OverlayContext = createContext<SetOverlay | null>(null);
 
+const TAP_GUARD_MS = 300;
+
+/** Takes the second tap of a double tap, which would hit whatever lay under a closed sheet. */
+function TapGuard(): ReactNode {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
 /**
  * Draws overlays above the whole app. They are plain views and not native modals, because iOS
  * drops a modal, photo picker or share sheet that is presented while another modal is closing.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [overlays, setOverlays] = useState<ReadonlyMap<string, ReactNode>>(new Map());
+  const [lastClosedId, setLastClosedId] = useState<string | null>(null);
   const setOverlay = useCallback<SetOverlay>((id, content) => {
+    if (content === null) setLastClosedId(id);
     setOverlays((previous) => {
       const next = new Map(previous);
       if (content === null) next.delete(id);
@@ -45,6 +60,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           {content}
         </View>
       ))}
+      {lastClosedId !== null && <TapGuard key={lastClosedId} />}
     </OverlayContext>
   );
 }

@@ -116,6 +116,8 @@ const useStyles = createStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // In dark mode the scrim alone hardly separates a sheet from the screen.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   handle: {
     alignSelf: 'center',

@@ -45,7 +45,7 @@ export type RootParamList = {
   Settings: undefined;
   Tags: undefined;
   TagRecords: { tagId: string };
-  Backup: undefined;
+  Backup: { shouldStartExport: boolean } | undefined;
   RestorePoints: undefined;
   About: undefined;
 };

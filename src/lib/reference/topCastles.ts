@@ -1,6 +1,7 @@
 export interface TopCastle {
   topCastleNumber: number;
   name: string;
+  kana: string;
   nameEnglish: string;
   location: string;
 }

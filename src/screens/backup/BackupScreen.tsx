@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useDatabase } from '@/hooks/useDatabase';
 import { useLastExportText } from '@/hooks/useLastExportText';
 import { useLocalization } from '@/hooks/useLocalization';
+import type { ScreenProps } from '@/lib/navigation/routes';
 import { spacing } from '@/theme';
 
 import { ExportSheets } from './ExportSheets';
@@ -19,11 +20,18 @@ import { ImportSheets } from './ImportSheets';
 import { useExportFlow } from './useExportFlow';
 import { useImportFlow } from './useImportFlow';
 
-export function BackupScreen(): ReactNode {
+export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactNode {
   const { t } = useLocalization();
   const lastExportText = useLastExportText();
   const exportFlow = useExportFlow();
   const importFlow = useImportFlow(useDatabase());
+
+  const shouldStartExport = route.params?.shouldStartExport;
+  const startExport = useEffectEvent(() => exportFlow.startExport());
+  useEffect(() => {
+    if (shouldStartExport) startExport();
+  }, [shouldStartExport]);
+
   return (
     <Screen>
       <StackHeader title={t('backup.title')} />

@@ -169,6 +169,15 @@ test('Settings restores a restore point', async () => {
   expect(await screen.findByRole('button', { name: /信長/ })).toBeVisible();
 });
 
+test('Export a backup first starts the export', async () => {
+  await renderApp();
+  await press('Settings');
+  await press('Delete all data');
+  await press(/Export a backup first/);
+
+  expect(await screen.findByText('Your backup is ready')).toBeVisible();
+});
+
 test('deleting all data needs the acknowledgement', async () => {
   await renderApp();
   await press('Settings');

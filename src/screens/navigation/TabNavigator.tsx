@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { DraftResumePrompt } from '@/components/editor/DraftResumePrompt';
+import { useRaisedToasts } from '@/components/ToastHost';
 import type { TabParamList } from '@/lib/navigation/routes';
 
 import { DiagramListScreen } from '../diagrams/DiagramListScreen';
@@ -14,6 +15,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useRaisedToasts();
   return (
     <>
       <Tab.Navigator

@@ -66,7 +66,7 @@ export function DataSettings(): ReactNode {
           onClose={() => setIsDeleteSheetOpen(false)}
           onExport={() => {
             setIsDeleteSheetOpen(false);
-            navigation.navigate('Backup');
+            navigation.navigate('Backup', { shouldStartExport: true });
           }}
         />
       )}

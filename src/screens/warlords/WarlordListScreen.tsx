@@ -19,9 +19,14 @@ function renderWarlord(warlord: WarlordSummary, searchTerms: string[]): ReactNod
   return <WarlordRow warlord={warlord} searchTerms={searchTerms} />;
 }
 
+function ReadingHeader({ sectionKey }: { sectionKey: string }): ReactNode {
+  const { t } = useLocalization();
+  return <ListSectionHeader title={sectionKey === '#' ? t('warlords.noReading') : sectionKey} />;
+}
+
 /** Decides by the key, because the previous order's rows stay on screen while the next loads. */
 function renderSectionHeader({ key }: ListSection): ReactNode {
-  return /^\d/.test(key) ? <DecadeHeader sectionKey={key} /> : <ListSectionHeader title={key} />;
+  return /^\d/.test(key) ? <DecadeHeader sectionKey={key} /> : <ReadingHeader sectionKey={key} />;
 }
 
 export function WarlordListScreen(): ReactNode {

@@ -3,7 +3,9 @@ import type { Castle } from '@/lib/domain/records/castle';
 import type { Database } from '../driver';
 import { readRecord, writeRecords } from '../repositories/records';
 
-export type CastleFlags = Partial<Pick<Castle, 'isOnWishList' | 'isMarkedVisited'>>;
+export type CastleFlags = Partial<
+  Pick<Castle, 'isOnWishList' | 'isMarkedVisited' | 'topCastleNumber'>
+>;
 
 /** Reads and writes in one transaction, so that two quick taps do not undo each other. */
 export async function updateCastleFlags(

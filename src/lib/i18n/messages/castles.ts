@@ -15,7 +15,7 @@ export const en = {
   formerName: 'Former name',
   addFormerName: 'Add a former name',
   topCastleNumber: 'Top 100 number (1–200)',
-  useTopCastleNumber: 'This is No. {{number}} on the list. Use it',
+  useTopCastleNumber: 'Count it as Top 100 No. {{number}}',
   onWishList: 'On my wish list',
   markedVisited: 'Visited before',
   markVisited: 'Mark visited',
@@ -23,6 +23,7 @@ export const en = {
   lists: { top: 'Top 100', continued: 'Continued Top 100' },
   progressLabel: '{{list}}: {{count}} of 100 visited',
   checklistTitle: 'Castle checklist',
+  checklistNoResults: 'It may be on the other list.',
   notInNotebook: 'Not in your notebook yet',
   regions: {
     tohoku: 'Hokkaidō and Tōhoku',
@@ -49,7 +50,7 @@ export const ja: Translation<typeof en> = {
   formerName: '旧称',
   addFormerName: '旧称を追加',
   topCastleNumber: '100名城の番号（1〜200）',
-  useTopCastleNumber: 'この城の番号（No.{{number}}）を入力',
+  useTopCastleNumber: '名城No.{{number}}として数える',
   onWishList: '行きたい城',
   markedVisited: '登城済み',
   markVisited: '登城済みにする',
@@ -57,6 +58,7 @@ export const ja: Translation<typeof en> = {
   lists: { top: '日本100名城', continued: '続日本100名城' },
   progressLabel: '{{list}}：100城中{{count}}城に登城',
   checklistTitle: '名城チェックリスト',
+  checklistNoResults: 'もう一方のリストも探してみてください。',
   notInNotebook: 'ノートに未登録',
   regions: {
     tohoku: '北海道・東北',

@@ -243,6 +243,6 @@ export const ja: Translation<typeof en> = {
   shareImage: '共有',
   imageSaved: '写真ライブラリに保存しました',
   imageError: '画像を保存・共有できませんでした。空き容量を確認して、もう一度お試しください。',
-  permissionTitle: '写真にアクセスできません',
+  permissionTitle: '写真を保存できません',
   permissionMessage: '画像を写真ライブラリに保存するには、端末の設定でアクセスを許可してください。',
 };

@@ -84,8 +84,8 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   action: '情報を取得',
-  offline: '情報の取得には通信が必要です。手入力はそのまま続けられます',
-  noMatch: 'この項目の収録データはありません',
+  offline: '情報の取得には通信が必要です。手入力はそのまま続けられます。',
+  noMatch: '収録データがありません',
   noMatchMessage: '名前の一部や、よみ、ローマ字でも探せます。手入力もできます。',
   failure: '取得できませんでした',
   timeout: '時間内に取得できませんでした',
@@ -126,8 +126,8 @@ export const ja: Translation<typeof en> = {
   inNotebook: '登録済み',
   details: '{{name}}の詳細',
   linksExisting: 'ノートの「{{description}}」につなぎます。その内容は変わりません。',
-  suggestion: 'ノートの「{{description}}」と同一とみなします',
-  rejectedSuggestion: 'ノートの「{{description}}」とは別に追加します',
+  suggestion: '「{{description}}」と同一とみなします',
+  rejectedSuggestion: '「{{description}}」とは別に追加します',
   rejectSuggestion: '別にする',
   acceptSuggestion: '同一にする',
   cycleMessage: '武将が自分自身の先祖になってしまいます。保存するには{{name}}を外してください。',
@@ -150,7 +150,7 @@ export const ja: Translation<typeof en> = {
   countSeparator: '・',
   apply: '{{counts}}を反映',
   applyNothing: '反映',
-  notSavedYet: '「保存」を押すまで、ノートには書き込まれません。',
+  notSavedYet: '「保存」を押すまでノートは変わりません。',
   pendingRelations: '家族と主君',
   pendingNewCount: '保存すると、{{count}}人が武将に追加されます。',
 };

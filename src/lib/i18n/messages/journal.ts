@@ -109,7 +109,7 @@ export const ja: Translation<typeof en> = {
     diskFull:
       '端末の空き容量が足りず、{{count}}枚を追加できませんでした。文章とほかの写真は残っています。空きを増やしてから再試行してください。',
     pickerError: '写真を受け取れませんでした。もう一度お試しください。',
-    deniedTitles: { camera: 'カメラを使用できません', library: '写真にアクセスできません' },
+    deniedTitles: { camera: 'カメラを使用できません', library: '写真を使用できません' },
     deniedMessage:
       '写真を追加するには、端末の設定でアクセスを許可してください。写真がなくても記録は保存できます。',
   },

@@ -13,7 +13,7 @@ export const en = {
     version: 'Version {{version}}',
     dataTitle: 'Where your notes live',
     dataMessage:
-      'Everything stays on this phone. There is no account, and the app sends nothing anywhere. On an iPhone, the phone’s own iCloud or computer backup includes your notebook. On Android it is left out of cloud backup, and moves with a direct transfer to a new phone. Export a backup now and then to keep a copy of your own.',
+      'Everything stays on this phone. There is no account, and the app sends nothing anywhere.\n\nOn an iPhone, the phone’s own iCloud or computer backup includes your notebook. On Android it is left out of cloud backup, and moves with a direct transfer to a new phone.\n\nExport a backup now and then to keep a copy of your own.',
     catalogTitle: 'Reference data',
     catalogMessage:
       'Fetch looks in a catalog that comes with the app. It was compiled before release from the sources below, and its summaries were written by a language model from those sources. The app itself generates nothing. The catalog is shared under CC BY-SA 4.0. Please check what you fetch.',
@@ -47,7 +47,7 @@ export const ja: Translation<typeof en> = {
     version: 'バージョン {{version}}',
     dataTitle: 'データの保存場所',
     dataMessage:
-      'ノートはすべてこの端末の中に保存されます。アカウントは不要で、アプリが外部に送信することもありません。iPhoneでは、iCloudやパソコンへの端末バックアップにノートが含まれます。Androidではクラウドバックアップの対象外で、機種変更時の端末間転送では引き継がれます。ときどきバックアップを書き出して、手元に控えを残してください。',
+      'ノートはすべてこの端末の中に保存されます。アカウントは不要で、アプリが外部に送信することもありません。\n\niPhoneでは、iCloudやパソコンへの端末バックアップにノートが含まれます。Androidではクラウドバックアップの対象外で、機種変更時の端末間転送では引き継がれます。\n\nときどきバックアップを書き出して、手元に控えを残してください。',
     catalogTitle: '収録データ',
     catalogMessage:
       '「情報を取得」は、アプリの収録データから探します。このデータは公開前に下記の出典から編纂したもので、概要文は出典をもとに言語モデルが執筆しました。アプリ自体が情報を生成することはありません。収録データのライセンスはCC BY-SA 4.0です。取得した内容はご自身でもお確かめください。',

@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListSectionHeader } from '@/components/lists/ListSectionHeader';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackHeader } from '@/components/StackHeader';
+import { EmptyState } from '@/components/states/EmptyState';
 import { QueryView } from '@/components/states/QueryView';
 import { Text } from '@/components/Text';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -21,6 +23,7 @@ import {
 import { groupBy } from '@/lib/domain/collections';
 import { TOP_CASTLE_LIST_SIZE } from '@/lib/domain/records/castle';
 import type { CastleSummary } from '@/lib/domain/records/recordSummary';
+import { matchesSearchTerms, parseSearchQuery } from '@/lib/domain/search';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { loadTopCastles } from '@/lib/reference/topCastles';
 import { spacing } from '@/theme';
@@ -37,10 +40,15 @@ function Checklist({
 }): ReactNode {
   const { t } = useLocalization();
   const { bottom } = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+  const searchTerms = parseSearchQuery(searchText);
   const castleByNumber = indexByTopCastleNumber(castles);
   const topCastlesByRegion = groupBy(
     loadTopCastles().filter(
-      ({ topCastleNumber }) => getTopCastleListIndex(topCastleNumber) === listIndex,
+      ({ topCastleNumber, name, kana, nameEnglish, location }) =>
+        getTopCastleListIndex(topCastleNumber) === listIndex &&
+        (searchTerms.length === 0 ||
+          matchesSearchTerms([name, kana, nameEnglish, location], searchTerms)),
     ),
     (topCastle) => [getTopCastleRegion(topCastle.topCastleNumber), topCastle],
   );
@@ -53,7 +61,24 @@ function Checklist({
         </View>
         <Text variant="name">{`${visitedCount} / ${TOP_CASTLE_LIST_SIZE}`}</Text>
       </View>
+      <SearchField
+        placeholder={t('records.searchPlaceholders.castle')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
       <FlashList
+        ListEmptyComponent={
+          <EmptyState
+            title={t('common.noResultsTitle', { text: searchText })}
+            message={t('castles.checklistNoResults')}
+            actions={[{ label: t('common.clearSearch'), onPress: () => setSearchText('') }]}
+          />
+        }
+        key={listIndex}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
         data={[...topCastlesByRegion].flatMap(([region, topCastles]) => [region, ...topCastles])}
         getItemType={(item) => typeof item}
         contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
@@ -83,9 +108,7 @@ export function CastleChecklistScreen({ route }: ScreenProps<'CastleChecklist'>)
         style={styles.segments}
       />
       <QueryView query={useNumberedCastles()}>
-        {(castles) => (
-          <Checklist key={list} castles={castles} listIndex={TOP_CASTLE_LISTS.indexOf(list)} />
-        )}
+        {(castles) => <Checklist castles={castles} listIndex={TOP_CASTLE_LISTS.indexOf(list)} />}
       </QueryView>
     </Screen>
   );
@@ -101,5 +124,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   bar: { flex: 1 },
 });

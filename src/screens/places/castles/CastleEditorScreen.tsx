@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 import { CoordinateFields } from './CoordinateFields';
 import { FormerNameFields } from './FormerNameFields';
 import { LordFields } from './LordFields';
-import { TopCastleNumberField } from './TopCastleNumberField';
+import { TopCastleNumberField, TopCastleNumberOffer } from './TopCastleNumberField';
 
 function CastleFields(): ReactNode {
   const { t } = useLocalization();
@@ -26,6 +26,7 @@ function CastleFields(): ReactNode {
     <>
       <NameField kind="castle" name="name" />
       <FetchButton kind="castle" />
+      <TopCastleNumberOffer />
       <KanaField />
       <TextField control={control} name="location" label={t('castles.location')} />
       <CoordinateFields />

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -6,8 +7,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useDatabase } from '@/hooks/useDatabase';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRecordNavigation } from '@/hooks/useRecordNavigation';
+import { readNamesakes } from '@/lib/database/queries/namesakes';
 import type { CastleSummary } from '@/lib/domain/records/recordSummary';
 import { joinCaption } from '@/lib/i18n/describeRecord';
 import type { TopCastle } from '@/lib/reference/topCastles';
@@ -24,16 +27,26 @@ interface ChecklistRowProps {
 export function ChecklistRow({ topCastle, castle }: ChecklistRowProps): ReactNode {
   const styles = useStyles();
   const { t, language } = useLocalization();
+  const database = useDatabase();
   const { openRecord, openEditor } = useRecordNavigation();
-  const { name, nameEnglish, location, topCastleNumber } = topCastle;
-  const openCastle = (): void =>
-    castle
-      ? openRecord(castle)
-      : openEditor('castle', { name, initialValues: { topCastleNumber } });
+  const { name, kana, nameEnglish, location, topCastleNumber } = topCastle;
+
+  // A castle that was named by hand has no number yet. Its detail offers this one.
+  const { mutate: openNamesakeOrEditor } = useMutation({
+    mutationFn: () => readNamesakes(database, 'castle', name),
+    onSettled: (namesakes) => {
+      const namesake = namesakes?.find(
+        (other) => other.name === name && other.topCastleNumber === null,
+      );
+      if (namesake) openRecord(namesake);
+      else openEditor('castle', { name, initialValues: { kana, location, topCastleNumber } });
+    },
+  });
+
   return (
     <Touchable
       accessibilityHint={castle ? undefined : t('castles.notInNotebook')}
-      onPress={openCastle}
+      onPress={() => (castle ? openRecord(castle) : openNamesakeOrEditor())}
       style={styles.row}
     >
       <Text variant="name" color="textSecondary" isCentered style={styles.number}>

@@ -13,6 +13,8 @@ import { useServices } from '@/hooks/useServices';
 import { updateCastleFlags, type CastleFlags } from '@/lib/database/commands/updateCastleFlags';
 import type { CastleSummary } from '@/lib/domain/records/recordSummary';
 
+import { ListedNumberButton } from './ListedNumberButton';
+
 export function VisitControls({ castle }: { castle: CastleSummary }): ReactNode {
   const { t } = useLocalization();
   const { playHaptic } = useServices();
@@ -22,26 +24,34 @@ export function VisitControls({ castle }: { castle: CastleSummary }): ReactNode 
     { onSuccess: () => playHaptic('impact') },
   );
   return (
-    <ButtonRow>
-      <LogEntryButtons record={castle} variant="primary" />
-      <Button
-        role="checkbox"
-        aria-checked={isOnWishList}
-        label={t('records.wishList')}
-        glyph={isOnWishList ? BookmarkCheck : Bookmark}
-        variant={isOnWishList ? 'primary' : 'tonal'}
-        onPress={() => updateFlags({ isOnWishList: !isOnWishList })}
-      />
-      {(isMarkedVisited || castle.visitCount === 0) && (
+    <>
+      <ButtonRow>
+        <LogEntryButtons record={castle} variant="primary" />
         <Button
           role="checkbox"
-          aria-checked={isMarkedVisited}
-          label={t(isMarkedVisited ? 'castles.markedVisited' : 'castles.markVisited')}
-          glyph={isMarkedVisited ? CircleCheck : Stamp}
-          variant={isMarkedVisited ? 'primary' : 'tonal'}
-          onPress={() => updateFlags({ isMarkedVisited: !isMarkedVisited })}
+          aria-checked={isOnWishList}
+          label={t('records.wishList')}
+          glyph={isOnWishList ? BookmarkCheck : Bookmark}
+          variant={isOnWishList ? 'primary' : 'tonal'}
+          onPress={() => updateFlags({ isOnWishList: !isOnWishList })}
+        />
+        {(isMarkedVisited || castle.visitCount === 0) && (
+          <Button
+            role="checkbox"
+            aria-checked={isMarkedVisited}
+            label={t(isMarkedVisited ? 'castles.markedVisited' : 'castles.markVisited')}
+            glyph={isMarkedVisited ? CircleCheck : Stamp}
+            variant={isMarkedVisited ? 'primary' : 'tonal'}
+            onPress={() => updateFlags({ isMarkedVisited: !isMarkedVisited })}
+          />
+        )}
+      </ButtonRow>
+      {castle.topCastleNumber === null && (
+        <ListedNumberButton
+          name={castle.name}
+          onAccept={(topCastleNumber) => updateFlags({ topCastleNumber })}
         />
       )}
-    </ButtonRow>
+    </>
   );
 }

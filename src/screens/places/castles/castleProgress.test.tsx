@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createNotebook } from '@/lib/domain/notebook';
 import { buildRecord } from '@dev/fakes/buildRecords';
 import { renderApp, restartApp, withDatabase } from '@dev/testing/renderApp';
-import { openTab, press } from '@dev/testing/userActions';
+import { openTab, press, searchFor } from '@dev/testing/userActions';
 
 const azuchi = buildRecord('castle', '安土城', { topCastleNumber: 51 });
 const odani = buildRecord('castle', '小谷城', { topCastleNumber: 49, isOnWishList: true });
@@ -82,6 +82,27 @@ test('castle progress: a checklist castle that is not in the notebook opens a fi
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('五稜郭');
   expect(screen.getByLabelText('Top 100 number (1–200)')).toHaveDisplayValue('2');
+});
+
+test('castle progress: the checklist opens a castle that was named by hand, to number it', async () => {
+  const castle = [buildRecord('castle', '五稜郭', { isMarkedVisited: true })];
+  await renderApp({ notebook: createNotebook({ castle }) });
+  await openTab('Places & Events');
+  await press(/^Top 100:/);
+  await press(/Goryōkaku/);
+  await press('Count it as Top 100 No. 2');
+  await press('Back');
+
+  expect(await screen.findByText('1 / 100')).toBeVisible();
+});
+
+test('castle progress: the checklist finds a castle by its reading', async () => {
+  await openCastles();
+  await press(/^Top 100:/);
+  await searchFor('くまもと');
+
+  expect(await screen.findByText('熊本城')).toBeVisible();
+  expect(screen.queryByText('五稜郭')).toBeNull();
 });
 
 test('castle progress: a notebook without castles shows the plain empty state', async () => {
