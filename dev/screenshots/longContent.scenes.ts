@@ -12,6 +12,7 @@ export const scenes: Scene[] = [
         .waitFor();
       await capture('list');
       await tap(page, /従三位/);
+      await page.getByRole('button', { name: t('common.edit') }).waitFor();
       await capture('warlord');
       await scrollBy(page, 3000);
       await capture('warlord-end');

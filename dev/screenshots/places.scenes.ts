@@ -11,6 +11,8 @@ export const scenes: Scene[] = [
       await tap(page, new RegExp(`^${t('castles.lists.top')}`));
       await scrollBy(page, 2200);
       await capture('checklist');
+      await searchFor(page, '浜松');
+      await capture('checklist-no-results');
       await tap(page, t('common.back'));
       await searchFor(page, '稲葉山');
       await tap(page, /岐阜城/);
@@ -32,6 +34,7 @@ export const scenes: Scene[] = [
     async open(page, t, capture) {
       await openTab(page, t, 'Places');
       await tap(page, t('records.kinds.battle'), 'radio');
+      await page.getByText('桶狭間の戦い').waitFor();
       await capture('list');
       await searchFor(page, '関ケ原');
       await tap(page, /関ヶ原の戦い/);
@@ -45,6 +48,9 @@ export const scenes: Scene[] = [
       await tap(page, /明智光秀/, 'checkbox');
       await searchFor(page, '黒田長政');
       await capture('picker');
+      await searchFor(page, '織田');
+      await page.getByText('織田信秀').last().waitFor();
+      await capture('picker-matches');
     },
   },
   {

@@ -54,6 +54,7 @@ export const scenes: Scene[] = [
       await tap(page, t('editor.deleteActions.warlord'));
       await capture('delete');
       await tap(page, t('common.delete'));
+      await page.getByText(t('common.undo')).waitFor();
       await capture('deleted');
     },
   },

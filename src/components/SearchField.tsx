@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { useControlledText } from '@/hooks/useControlledText';
 import { useLocalization } from '@/hooks/useLocalization';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing, useColors } from '@/theme';
 
@@ -20,6 +21,7 @@ export function SearchField({ style, ...props }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useLocalization();
+  const controlledText = useControlledText(props);
   return (
     <View style={[styles.field, style]}>
       <Icon glyph={Search} color="textSecondary" size={18} />
@@ -32,6 +34,7 @@ export function SearchField({ style, ...props }: SearchFieldProps): ReactNode {
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         {...props}
+        {...controlledText}
         style={styles.input}
       />
       {props.value !== '' && (

@@ -39,7 +39,13 @@ export function StackHeader({
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
       {title !== undefined && (
-        <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

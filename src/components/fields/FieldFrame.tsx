@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { spacing } from '@/theme';
@@ -45,12 +45,17 @@ export function FieldFrame({
   );
 }
 
-/** Two fields side by side. */
+/** The narrowest field that shows a year, at the normal text size. */
+const MIN_HALF_WIDTH = 96;
+
+/** Two fields side by side, which stack when large text would be cut off. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const halfStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_HALF_WIDTH * fontScale };
   return (
     <View style={styles.pair}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.half}>{children[1]}</View>
+      <View style={halfStyle}>{children[0]}</View>
+      <View style={halfStyle}>{children[1]}</View>
     </View>
   );
 }
@@ -59,6 +64,5 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   label: { flexGrow: 1, flexShrink: 1 },
-  pair: { flexDirection: 'row', gap: spacing.md },
-  half: { flex: 1 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

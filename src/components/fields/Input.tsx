@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { useControlledText } from '@/hooks/useControlledText';
 import { CONTROL_HEIGHT, createStyles, radii, spacing, useColors } from '@/theme';
 
 import { Text } from '../Text';
@@ -32,6 +33,7 @@ export function Input({
 }: InputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const controlledText = useControlledText(props);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -48,6 +50,7 @@ export function Input({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         {...props}
+        {...controlledText}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
