@@ -1,24 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createTranslator } from './createTranslator';
+import { fetchAndApply, saveRecord } from './editorSteps';
 import { openApp } from './openApp';
 import { fillField, tap } from './steps';
 
-async function fetchAndApply(page, name) {
+const t = createTranslator('en');
+
+async function fetchNewRecord(page, name) {
   await tap(page, 'Add');
   await fillField(page, 'Name', name);
-  await tap(page, 'Fetch info');
-  await tap(page, new RegExp(name));
-  await tap(page, /^Apply/);
+  await fetchAndApply(page, t, name);
 }
 
 test('a fetched Sekigahara is saved with its participants on their sides', async () => {
   const page = await openApp();
   await tap(page, 'Places & Events', 'tab');
   await tap(page, 'Battles', 'radio');
-  await fetchAndApply(page, '関ヶ原の戦い');
-  await tap(page, 'Save');
-  await page.getByRole('button', { name: 'Edit' }).waitFor();
+  await fetchNewRecord(page, '関ヶ原の戦い');
+  await saveRecord(page, t);
   await tap(page, /石田三成/);
 
   const battleRow = page.getByRole('button', { name: /関ヶ原の戦い/ }).first();
@@ -32,7 +33,7 @@ test('Fetch makes no request of its own, not even to test the connection', async
   page.on('request', (request) => {
     if (['fetch', 'xhr'].includes(request.resourceType())) requestUrls.push(request.url());
   });
-  await fetchAndApply(page, '長宗我部元親');
+  await fetchNewRecord(page, '長宗我部元親');
 
   assert.deepEqual(requestUrls, []);
 });

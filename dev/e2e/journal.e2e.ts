@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createTranslator } from './createTranslator';
+import { saveRecord } from './editorSteps';
 import { openApp } from './openApp';
 import { fillField, searchFor, tap } from './steps';
 import { drag, getCenter, longPressAndDrag, pinch } from './touch';
 
+const t = createTranslator('en');
 const SCREEN_CENTER = { x: 195, y: 422 };
 
 function getPhotoButton(page, number, total) {
   return page.getByRole('button', { name: `Photo ${number} of ${total}` });
-}
-
-async function saveEntry(page) {
-  await tap(page, 'Save');
-  await page.getByRole('button', { name: 'Edit' }).waitFor();
 }
 
 async function openSampleEntry() {
@@ -36,7 +34,7 @@ test('a visit logged from a castle shows its photos after a reload', async () =>
   await tap(page, /小谷城/);
   await tap(page, 'Log a visit');
   await tap(page, 'From library');
-  await saveEntry(page);
+  await saveRecord(page, t);
   await page.reload();
   await tap(page, 'Journal', 'tab');
   await searchFor(page, '小谷城');
@@ -57,7 +55,7 @@ test('an entry saved on 1 April at 00:30 in Tokyo shows 1 April in Los Angeles',
   await tap(page, 'Journal', 'tab');
   await tap(page, 'Add');
   await fillField(page, 'Title', 'Night blossoms');
-  await saveEntry(page);
+  await saveRecord(page, t);
 
   await session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
   await page.reload();
@@ -76,7 +74,7 @@ test('a long press and a drag reorder the photos', async () => {
   await third.click({ trial: true });
   const draggedUri = await first.locator('img').getAttribute('src');
   await longPressAndDrag(page, await getCenter(first), await getCenter(third));
-  await saveEntry(page);
+  await saveRecord(page, t);
 
   await third.locator(`img[src="${draggedUri}"]`).waitFor();
 });

@@ -1,26 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createTranslator } from './createTranslator';
+import { addSide, saveRecord } from './editorSteps';
 import { openApp } from './openApp';
-import { fillField, searchFor, tap } from './steps';
+import { fillField, goBack, readRowText, searchFor, tap } from './steps';
+
+const t = createTranslator('en');
 
 async function saveAndGoBack(page) {
-  await tap(page, 'Save');
-  await page.getByRole('button', { name: 'Edit' }).waitFor();
-  await tap(page, 'Back');
-}
-
-async function addSide(page, number, label, warlordName) {
-  await tap(page, 'Add a side');
-  await fillField(page, `Side ${number}`, label);
-  await page.getByRole('button', { name: 'Add warlords' }).last().click();
-  await searchFor(page, warlordName);
-  await tap(page, `Add “${warlordName}”`);
-  await tap(page, 'Add 1');
-}
-
-async function readRowText(page, name) {
-  return page.getByRole('button', { name }).first().innerText();
+  await saveRecord(page, t);
+  await goBack(page, t);
 }
 
 test('a warlord, a castle and a battle are found again after a reload', async () => {
@@ -48,8 +38,8 @@ test('a warlord, a castle and a battle are found again after a reload', async ()
   await tap(page, 'Add');
   await fillField(page, 'Name', '関ヶ原の戦い');
   await fillField(page, 'Date: Year', '慶長5年9月15日');
-  await addSide(page, 1, '東軍', '徳川家康');
-  await addSide(page, 2, '西軍', '石田三成');
+  await addSide(page, t, { number: 1, label: '東軍', warlordName: '徳川家康' });
+  await addSide(page, t, { number: 2, label: '西軍', warlordName: '石田三成' });
   await saveAndGoBack(page);
 
   await page.reload();

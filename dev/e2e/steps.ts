@@ -14,6 +14,15 @@ export async function openTab(page: Page, t: TFunction, tab: keyof TabParamList)
   await tap(page, t(`common.tabs.${tab}`), 'tab');
 }
 
+export async function goBack(page: Page, t: TFunction, screenCount = 1): Promise<void> {
+  for (let count = 0; count < screenCount; count++) await tap(page, t('common.back'));
+}
+
+/** Returns the text of the first button whose name contains `name`, or matches it if a RegExp. */
+export function readRowText(page: Page, name: string | RegExp): Promise<string> {
+  return page.getByRole('button', { name }).first().innerText();
+}
+
 export async function fillField(page: Page, label: string, text: string): Promise<void> {
   const input = page.getByRole('textbox', { name: label, exact: true }).last();
   await input.fill(text);

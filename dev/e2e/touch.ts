@@ -71,10 +71,6 @@ export function longPressAndDrag(
   return drag(page, from, to, { holdMs: LONG_PRESS_MS, ...options });
 }
 
-export function longPress(page: Page, point: Point): Promise<void> {
-  return longPressAndDrag(page, point, point, { stepCount: 0 });
-}
-
 /** Multiplies the distance between two touch points around `center` by `scale`. */
 export function pinch(
   page: Page,
