@@ -34,11 +34,11 @@ export function useDeleteRecord(
     },
   );
 
-  function undo(deletion: Deletion): void {
+  function requestUndo(deletion: Deletion): void {
     undoMutation.mutateAsync(deletion).catch(() =>
       showToast({
         message: t('backup.undo.failed', { name: deletion.name }),
-        action: { label: t('common.retry'), onPress: () => undo(deletion) },
+        action: { label: t('common.retry'), onPress: () => requestUndo(deletion) },
       }),
     );
   }
@@ -49,7 +49,7 @@ export function useDeleteRecord(
       showToast({
         message: t('editor.deleted', { name }),
         action: deleted
-          ? { label: t('common.undo'), onPress: () => undo({ deleted, name }) }
+          ? { label: t('common.undo'), onPress: () => requestUndo({ deleted, name }) }
           : undefined,
       });
       onDeleted();

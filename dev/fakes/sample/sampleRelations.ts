@@ -4,7 +4,7 @@ import type { Relation } from '@/lib/domain/relation';
 import { buildIdentity, buildRelation } from '../buildRecords';
 import type { Localize } from './sampleWarlords';
 
-function during(...ranges: [number, number][]): Pick<Relation, 'periods'> {
+function buildPeriods(...ranges: [number, number][]): Pick<Relation, 'periods'> {
   return { periods: ranges.map(([fromYear, toYear]) => ({ fromYear, toYear })) };
 }
 
@@ -34,33 +34,33 @@ export function createSampleRelations(): Relation[] {
     ),
     buildRelation('parentChild', '豊臣秀吉', '豊臣秀次', {
       subtype: 'adoptive',
-      ...during([1591, 1595]),
+      ...buildPeriods([1591, 1595]),
     }),
     buildRelation('spouse', '浅井長政', 'お市の方', {
       subtype: 'principalWife',
-      ...during([1567, 1573]),
+      ...buildPeriods([1567, 1573]),
     }),
     buildRelation('spouse', '豊臣秀吉', '淀殿', { subtype: 'concubine' }),
     buildRelation('spouse', '徳川秀忠', '江'),
     buildRelation('spouse', '豊臣秀頼', '千姫'),
     buildRelation('alliance', '織田信長', '徳川家康', {
       label: '清洲同盟',
-      ...during([1562, 1582]),
+      ...buildPeriods([1562, 1582]),
     }),
-    buildRelation('alliance', '織田信長', '上杉謙信', during([1572, 1576])),
-    buildRelation('alliance', '織田信長', '浅井長政', during([1567, 1569])),
-    buildRelation('alliance', '武田信玄', '北条氏康', during([1554, 1568])),
-    buildRelation('hostility', '織田信長', '浅井長政', during([1570, 1573])),
-    buildRelation('hostility', '織田信長', '武田信玄', during([1572, 1573])),
-    buildRelation('hostility', '上杉謙信', '武田信玄', during([1553, 1573])),
+    buildRelation('alliance', '織田信長', '上杉謙信', buildPeriods([1572, 1576])),
+    buildRelation('alliance', '織田信長', '浅井長政', buildPeriods([1567, 1569])),
+    buildRelation('alliance', '武田信玄', '北条氏康', buildPeriods([1554, 1568])),
+    buildRelation('hostility', '織田信長', '浅井長政', buildPeriods([1570, 1573])),
+    buildRelation('hostility', '織田信長', '武田信玄', buildPeriods([1572, 1573])),
+    buildRelation('hostility', '上杉謙信', '武田信玄', buildPeriods([1553, 1573])),
     buildRelation('hostility', '武田信玄', '徳川家康', {
       label: '三方ヶ原',
-      ...during([1572, 1573]),
+      ...buildPeriods([1572, 1573]),
     }),
-    buildRelation('lordVassal', '織田信長', '豊臣秀吉', during([1554, 1582])),
-    buildRelation('lordVassal', '織田信長', '明智光秀', during([1568, 1582])),
+    buildRelation('lordVassal', '織田信長', '豊臣秀吉', buildPeriods([1554, 1582])),
+    buildRelation('lordVassal', '織田信長', '明智光秀', buildPeriods([1568, 1582])),
     buildRelation('lordVassal', '豊臣秀吉', '石田三成'),
-    buildRelation('lordVassal', '徳川家康', '井伊直政', during([1575, 1602])),
+    buildRelation('lordVassal', '徳川家康', '井伊直政', buildPeriods([1575, 1602])),
   ];
 }
 

@@ -60,7 +60,7 @@ export async function prepareImport(
     await report('comparing');
     const local = database ? await database.transaction().execute(readNotebook) : createNotebook();
     const backup = await assignPhotoNames(services, local, verifiedBackup, report);
-    const summarize = async (mode: ImportMode): Promise<ImportSummary> => {
+    const summarizeMode = async (mode: ImportMode): Promise<ImportSummary> => {
       const plan = await planImport(local, backup.notebook, mode, report);
       return summarizeImport(local, plan, backup.absentFileNames);
     };
@@ -69,7 +69,7 @@ export async function prepareImport(
       backup,
       createdAt: content.createdAt,
       missingPhotoTitles: listEntryTitles(convertToNotebook(content), content.missingFiles),
-      summaries: { merge: await summarize('merge'), replace: await summarize('replace') },
+      summaries: { merge: await summarizeMode('merge'), replace: await summarizeMode('replace') },
     };
   } catch (error) {
     await discardImport(services);

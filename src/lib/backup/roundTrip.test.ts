@@ -27,22 +27,24 @@ async function mergeOnPhone([local, imported]) {
 
 /** One text for each record, child row, link and photo, without what a merge may rename. */
 function listContents({ records, diagrams }) {
-  const list = (parents, getKeys) =>
+  const listChildKeys = (parents, getKeys) =>
     parents.flatMap((parent) => ['', ...getKeys(parent)].map((key) => `${parent.id}: ${key}`));
   const getOriginalId = ({ id }) => id.split('/').at(-1);
   return [
-    ...list(records.warlord, ({ aliases }) => aliases.map(getOriginalId)),
-    ...list(records.castle, ({ lords }) => lords.map(getOriginalId)),
-    ...list(records.battle, ({ sides }) =>
+    ...listChildKeys(records.warlord, ({ aliases }) => aliases.map(getOriginalId)),
+    ...listChildKeys(records.castle, ({ lords }) => lords.map(getOriginalId)),
+    ...listChildKeys(records.battle, ({ sides }) =>
       sides.flatMap((side) => [side, ...side.participants]).map(getOriginalId),
     ),
-    ...list(records.event, ({ warlordIds }) => warlordIds),
-    ...list(records.work, ({ characters }) => characters.map(({ warlordId }) => warlordId)),
-    ...list(records.journalEntry, ({ photos, links }) => [
+    ...listChildKeys(records.event, ({ warlordIds }) => warlordIds),
+    ...listChildKeys(records.work, ({ characters }) =>
+      characters.map(({ warlordId }) => warlordId),
+    ),
+    ...listChildKeys(records.journalEntry, ({ photos, links }) => [
       ...photos.map(({ sha256 }) => sha256),
       ...links.map(({ id }) => id),
     ]),
-    ...list(diagrams, ({ nodes }) => nodes.map(({ warlordId }) => warlordId)),
+    ...listChildKeys(diagrams, ({ nodes }) => nodes.map(({ warlordId }) => warlordId)),
   ];
 }
 

@@ -14,7 +14,7 @@ function buildLife(fields, links = {}) {
   return buildChronology(buildRecord('warlord', 'self', fields), { ...NO_LINKS, ...links });
 }
 
-function relate(kind, fromId, toId, relationFields, otherFields = {}) {
+function buildRelationLinks(kind, fromId, toId, relationFields, otherFields = {}) {
   const relation = buildRelation(kind, fromId, toId, relationFields);
   return { relatedWarlords: [{ relation, warlord: buildRecord('warlord', 'other', otherFields) }] };
 }
@@ -51,21 +51,30 @@ test.each([
 ])(
   'warlord chronology: %s from %s to %s (%s) has the role %s',
   (kind, fromId, toId, subtype, role) => {
-    expect(buildLife({}, relate(kind, fromId, toId, { ...since1560, subtype }))).toMatchObject([
-      { type: 'tie', role },
-    ]);
+    expect(
+      buildLife({}, buildRelationLinks(kind, fromId, toId, { ...since1560, subtype })),
+    ).toMatchObject([{ type: 'tie', role }]);
   },
 );
 
 test('warlord chronology: a child appears at the child’s birth', () => {
-  const links = relate('parentChild', 'self', 'other', {}, { birthDate: buildDate(1557) });
+  const links = buildRelationLinks(
+    'parentChild',
+    'self',
+    'other',
+    {},
+    { birthDate: buildDate(1557) },
+  );
 
   expect(buildLife({}, links)).toMatchObject([{ type: 'childBirth', date: { year: 1557 } }]);
 });
 
 test('warlord chronology: a parent’s birth is not part of the life', () => {
   expect(
-    buildLife({}, relate('parentChild', 'other', 'self', {}, { birthDate: buildDate(1511) })),
+    buildLife(
+      {},
+      buildRelationLinks('parentChild', 'other', 'self', {}, { birthDate: buildDate(1511) }),
+    ),
   ).toEqual([]);
 });
 
@@ -76,6 +85,8 @@ test('warlord chronology: each period of a relation is an entry', () => {
   ];
 
   expect(
-    buildLife({}, relate('alliance', 'self', 'other', { periods })).map(({ date }) => date.year),
+    buildLife({}, buildRelationLinks('alliance', 'self', 'other', { periods })).map(
+      ({ date }) => date.year,
+    ),
   ).toEqual([1554, 1571]);
 });

@@ -8,7 +8,7 @@ import { ignoreProgress } from '@dev/testing/testPhone';
 
 import { mergeNotebooks } from './mergeNotebooks';
 
-const merge = async (local, imported) =>
+const mergePair = async (local, imported) =>
   (await mergeNotebooks(local, imported, ignoreProgress)).notebook;
 const sortById = (items) => [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
 const sortLists = (notebook) => ({
@@ -20,14 +20,14 @@ const isDistinct = (keys) => new Set(keys).size === keys.length;
 
 function checkMerges(check) {
   const property = fc.asyncProperty(notebookArbitrary, notebookArbitrary, async (local, imported) =>
-    check(await merge(local, imported), imported),
+    check(await mergePair(local, imported), imported),
   );
   return fc.assert(property, { seed: 1600, numRuns: 300 });
 }
 
 test('property: a second merge changes nothing', () =>
   checkMerges(async (merged, imported) => {
-    expect(sortLists(await merge(merged, imported))).toEqual(sortLists(merged));
+    expect(sortLists(await mergePair(merged, imported))).toEqual(sortLists(merged));
   }));
 
 test('property: no warlord becomes their own ancestor', () =>

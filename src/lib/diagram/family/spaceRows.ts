@@ -27,17 +27,17 @@ export function spaceRows(
 
   let minX = Infinity;
   let maxX = -Infinity;
-  const include = (x: number, reach: number): void => {
+  const extendBounds = (x: number, reach: number): void => {
     minX = Math.min(minX, x - reach);
     maxX = Math.max(maxX, x + reach);
   };
-  for (const { x } of ranked.nodes) include(x, nodeSize.width / 2);
-  for (const { origin } of nets.flatMap((net) => net.bars)) include(origin.x, LANE_SPACING);
+  for (const { x } of ranked.nodes) extendBounds(x, nodeSize.width / 2);
+  for (const { origin } of nets.flatMap((net) => net.bars)) extendBounds(origin.x, LANE_SPACING);
 
-  const translate = ({ x, y }: Point): Point => ({ x: x - minX, y: rowYs[y] ?? 0 });
+  const translatePoint = ({ x, y }: Point): Point => ({ x: x - minX, y: rowYs[y] ?? 0 });
   return {
-    nodes: ranked.nodes.map((node) => ({ warlordId: node.warlordId, ...translate(node) })),
-    waypoints: ranked.waypoints.map((waypoint) => ({ ...waypoint, ...translate(waypoint) })),
+    nodes: ranked.nodes.map((node) => ({ warlordId: node.warlordId, ...translatePoint(node) })),
+    waypoints: ranked.waypoints.map((waypoint) => ({ ...waypoint, ...translatePoint(waypoint) })),
     size: { width: maxX - minX, height },
   };
 }

@@ -41,15 +41,15 @@ export function getLineObstacle(x: number): Interval {
 
 /** Returns the x nearest to `preferredX` that lies in none of `obstacles`. */
 export function findFreeX(preferredX: number, obstacles: Interval[]): number {
-  const escape = (side: keyof Interval): number => {
+  const findFreeXToward = (side: keyof Interval): number => {
     let x = preferredX;
     const containsX = ({ min, max }: Interval): boolean => min < x && x < max;
     for (let hit = obstacles.find(containsX); hit; hit = obstacles.find(containsX)) x = hit[side];
     return x;
   };
-  const right = escape('max');
+  const right = findFreeXToward('max');
   if (right === preferredX) return preferredX;
-  const left = escape('min');
+  const left = findFreeXToward('min');
   return preferredX - left < right - preferredX ? left : right;
 }
 
