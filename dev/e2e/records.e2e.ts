@@ -65,6 +65,21 @@ test('saving with an error further up scrolls to it', async () => {
   assert.ok((await error.boundingBox()).y < 568);
 });
 
+test('saving scrolls to the remaining error after another one was corrected', async () => {
+  const page = await openApp({ height: 568 });
+  await tap(page, 'Add');
+  await fillField(page, 'Died: Year', 'unknown');
+  await tap(page, 'Save');
+  await page.getByText('This cannot be left empty.').waitFor();
+  await fillField(page, 'Died: Year', '1582');
+  await fillField(page, 'Clan', '織田氏');
+  await tap(page, 'Save');
+
+  const error = await page.getByText('This cannot be left empty.').elementHandle();
+  await page.waitForFunction((element) => element.getBoundingClientRect().top > 100, error);
+  assert.ok((await error.boundingBox()).y < 568);
+});
+
 test('the index jumps to the last section of a long list', async () => {
   const page = await openApp({ notebook: 'large', query: { size: '1000' } });
   const index = page.getByRole('slider', { name: 'Index' });
