@@ -107,6 +107,14 @@ export const scenes: Scene[] = [
     open: (page, t) => openSheet(page, t, '武田信玄'),
   },
   {
+    name: 'timeout',
+    query: { fetch: 'slow' },
+    async open(page, t) {
+      await openSheet(page, t, '織田信長');
+      await page.getByText(t('fetch.timeout')).waitFor();
+    },
+  },
+  {
     name: 'error',
     query: { fetch: 'error' },
     async open(page, t) {

@@ -1,4 +1,4 @@
-import { openTab, searchFor, tap } from '../e2e/steps';
+import { openTab, scrollBy, searchFor, tap } from '../e2e/steps';
 import type { Scene } from './scene';
 
 export const scenes: Scene[] = [
@@ -25,6 +25,8 @@ export const scenes: Scene[] = [
       await capture('main');
       await tap(page, t('settings.about.title'));
       await capture('about');
+      await scrollBy(page, 3000);
+      await capture('credits');
       await tap(page, t('common.back'));
       await tap(page, t('tags.title'));
       await tap(page, new RegExp(t('tags.actions', { name: '.+' })));

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import {
   createContext,
   useCallback,
@@ -26,15 +25,13 @@ const RAISED_OFFSET = 136;
 
 const RaisedCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
-/** Keeps toasts above the controls at the bottom of this screen, while the screen has focus. */
-export function useRaisedToasts(): void {
+/** Returns an effect that keeps toasts above the caller's bottom controls until its clean-up. */
+export function useRaiseToasts(): () => () => void {
   const setRaisedCount = useRequiredContext(RaisedCountContext, 'RaisedCountContext');
-  useFocusEffect(
-    useCallback(() => {
-      setRaisedCount((count) => count + 1);
-      return () => setRaisedCount((count) => count - 1);
-    }, [setRaisedCount]),
-  );
+  return useCallback(() => {
+    setRaisedCount((count) => count + 1);
+    return () => setRaisedCount((count) => count - 1);
+  }, [setRaisedCount]);
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {

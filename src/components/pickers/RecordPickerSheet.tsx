@@ -177,17 +177,19 @@ export function RecordPickerSheet(props: RecordPickerProps): ReactNode {
           />
         )}
         {selections.length > 0 && (
-          <ChipBar>
-            {selections.map((selection) => (
-              <Chip
-                key={selection.id}
-                label={selection.name}
-                aria-label={t('common.remove', { name: selection.name })}
-                trailingGlyph={X}
-                onPress={() => toggleSelection(selection)}
-              />
-            ))}
-          </ChipBar>
+          <View style={styles.selections}>
+            <ChipBar>
+              {selections.map((selection) => (
+                <Chip
+                  key={selection.id}
+                  label={selection.name}
+                  aria-label={t('common.remove', { name: selection.name })}
+                  trailingGlyph={X}
+                  onPress={() => toggleSelection(selection)}
+                />
+              ))}
+            </ChipBar>
+          </View>
         )}
       </Sheet>
       {isDiscarding && <DiscardSheet onDiscard={onClose} onKeep={() => setIsDiscarding(false)} />}
@@ -198,5 +200,6 @@ export function RecordPickerSheet(props: RecordPickerProps): ReactNode {
 const styles = StyleSheet.create({
   inset: { marginHorizontal: spacing.lg },
   list: { flex: 1 },
+  selections: { marginTop: 'auto' },
   hint: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
 });

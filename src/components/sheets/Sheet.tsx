@@ -12,6 +12,7 @@ import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { useRaiseToasts } from '../ToastHost';
 import { Overlay } from './Overlay';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -100,6 +101,8 @@ export function Sheet(props: SheetProps): ReactNode {
     Keyboard.dismiss();
     showToast(null);
   }, [showToast]);
+  const raiseToasts = useRaiseToasts();
+  useEffect(() => raiseToasts(), [raiseToasts]);
   return (
     <Overlay>
       <SheetFrame {...props} />

@@ -1,9 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { QueryView } from '@/components/states/QueryView';
-import { useRaisedToasts } from '@/components/ToastHost';
+import { useRaiseToasts } from '@/components/ToastHost';
 import { useDiagramContent } from '@/hooks/diagrams/useDiagramContent';
 import type { DiagramContent } from '@/lib/domain/diagram';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -15,7 +16,7 @@ import { RelationshipView } from './relationship/RelationshipView';
 export function DiagramScreen({ route, navigation }: ScreenProps<'Diagram'>): ReactNode {
   const { diagramId, focusWarlordId: focusId } = route.params;
   const query = useDiagramContent(diagramId);
-  useRaisedToasts();
+  useFocusEffect(useRaiseToasts());
 
   // From iOS 26 on, a swipe anywhere on the screen goes back by default, which would take the pan.
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { DraftResumePrompt } from '@/components/editor/DraftResumePrompt';
-import { useRaisedToasts } from '@/components/ToastHost';
+import { useRaiseToasts } from '@/components/ToastHost';
 import type { TabParamList } from '@/lib/navigation/routes';
 
 import { DiagramListScreen } from '../diagrams/DiagramListScreen';
@@ -15,7 +16,7 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  useRaisedToasts();
+  useFocusEffect(useRaiseToasts());
   return (
     <>
       <Tab.Navigator
