@@ -108,13 +108,6 @@ export const scenes: Scene[] = [
       await capture('screen');
       await tap(page, t('backup.restore.title'));
       await capture('restore-points');
-      await tapRow(page, t('backup.restore.reasons.daily'));
-      await tap(page, t('backup.restore.confirm'));
-      await tap(page, t('settings.title'));
-      await tapRow(page, t('backup.restore.title'));
-      await waitForText(page, t('backup.restore.damagedSection'));
-      await page.getByRole('button', { name: /\d:\d\d$/ }).click();
-      await capture('file');
     },
   },
   {

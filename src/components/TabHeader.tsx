@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalization } from '@/hooks/useLocalization';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -10,12 +10,21 @@ import { spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** Below this width, "Places & Events" no longer fits one line at the full title size. */
+const MIN_LARGE_TITLE_WIDTH = 360;
+
 export function TabHeader({ title }: { title: string }): ReactNode {
   const { t } = useLocalization();
   const navigation = useRootNavigation();
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.header}>
-      <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
+      <Text
+        variant={width < MIN_LARGE_TITLE_WIDTH ? 'headline' : 'screenTitle'}
+        role="heading"
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
         {title}
       </Text>
       <IconButton

@@ -58,7 +58,7 @@ export const ja: Translation<typeof en> = {
   lists: { top: '日本100名城', continued: '続日本100名城' },
   progressLabel: '{{list}}：100城中{{count}}城に登城',
   checklistTitle: '名城チェックリスト',
-  checklistNoResults: 'もう一方のリストも探してみてください。',
+  checklistNoResults: 'もう一方のリストもご確認ください。',
   notInNotebook: 'ノートに未登録',
   regions: {
     tohoku: '北海道・東北',
