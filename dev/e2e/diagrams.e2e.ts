@@ -168,6 +168,8 @@ test('year slider: dragging it changes the ages, and moves no node', async () =>
 test('the export holds the whole diagram, whatever the zoom', async () => {
   const page = await openSampleDiagram();
   const fittedImage = await exportImage(page);
+  // The app ignores touches for a moment after a sheet closes. A trial click waits until then.
+  await page.getByRole('button', { name: 'Zoom to fit' }).click({ trial: true });
   await pinch(page, await getNodeCenter(page, '織田信長'), 2.5);
   await waitForCamera(page);
 
