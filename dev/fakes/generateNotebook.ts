@@ -168,13 +168,11 @@ export function generateNotebook(warlordCount: number, seed = 1): Notebook {
   });
 
   const diagramFields = { rootWarlordId: null, maxDistance: 3, nodes: [] };
-  const nodes = warlord
-    .slice(0, DIAGRAM_NODE_COUNT)
-    .map(({ id }, index) => ({
-      warlordId: id,
-      x: 150 * (index % 5),
-      y: 170 * Math.floor(index / 5),
-    }));
+  const nodes = warlord.slice(0, DIAGRAM_NODE_COUNT).map(({ id }, index) => ({
+    warlordId: id,
+    x: 150 * (index % 5),
+    y: 170 * Math.floor(index / 5),
+  }));
   const diagrams: Diagram[] = [
     { ...buildIdentity('diagram-0'), ...diagramFields, name: 'Ties', type: 'relationship', nodes },
     {
