@@ -14,7 +14,7 @@ import {
   waitForCamera,
 } from './diagramSteps';
 import { openApp } from './openApp';
-import { tap } from './steps';
+import { tap, waitUntilTappable } from './steps';
 import { drag, getCenter, longPressAndDrag, pinch } from './touch';
 
 const t = createTranslator('en');
@@ -168,8 +168,7 @@ test('year slider: dragging it changes the ages, and moves no node', async () =>
 test('the export holds the whole diagram, whatever the zoom', async () => {
   const page = await openSampleDiagram();
   const fittedImage = await exportImage(page);
-  // The app ignores touches for a moment after a sheet closes. A trial click waits until then.
-  await page.getByRole('button', { name: 'Zoom to fit' }).click({ trial: true });
+  await waitUntilTappable(page.getByRole('button', { name: 'Zoom to fit' }));
   await pinch(page, await getNodeCenter(page, '織田信長'), 2.5);
   await waitForCamera(page);
 

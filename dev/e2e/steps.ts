@@ -1,13 +1,24 @@
 import type { TFunction } from 'i18next';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 import type { TabParamList } from '@/lib/navigation/routes';
 
 type Role = Parameters<Page['getByRole']>[0];
 
+/**
+ * The app ignores touches for a moment after a sheet closes. Playwright would retry a click
+ * meanwhile, and each retry scrolls views that a finger cannot scroll, such as a diagram's canvas.
+ */
+export async function waitUntilTappable(control: Locator): Promise<void> {
+  await control.waitFor();
+  await control.page().getByTestId('tap-guard').waitFor({ state: 'detached' });
+}
+
 /** Taps the first visible control whose accessible name is `name`, or matches it if a RegExp. */
 export async function tap(page: Page, name: string | RegExp, role: Role = 'button'): Promise<void> {
-  await page.getByRole(role, { name, exact: true }).first().click();
+  const control = page.getByRole(role, { name, exact: true }).first();
+  await waitUntilTappable(control);
+  await control.click();
 }
 
 export async function openTab(page: Page, t: TFunction, tab: keyof TabParamList): Promise<void> {

@@ -25,7 +25,9 @@ function TapGuard(): ReactNode {
     const timer = setTimeout(() => setIsActive(false), TAP_GUARD_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (
+    isActive && <View testID="tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+  );
 }
 
 /**

@@ -10,7 +10,10 @@ import { LogEntryButtons } from '@/components/journal/LogEntryButtons';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useServices } from '@/hooks/useServices';
-import { updateCastleFlags, type CastleFlags } from '@/lib/database/commands/updateCastleFlags';
+import {
+  updateCastleProgress,
+  type CastleProgressFields,
+} from '@/lib/database/commands/updateCastleProgress';
 import type { CastleSummary } from '@/lib/domain/records/recordSummary';
 
 import { ListedNumberButton } from './ListedNumberButton';
@@ -19,8 +22,8 @@ export function VisitControls({ castle }: { castle: CastleSummary }): ReactNode 
   const { t } = useLocalization();
   const { playHaptic } = useServices();
   const { id, isMarkedVisited, isOnWishList } = castle;
-  const { mutate: updateFlags } = useDatabaseMutation(
-    (database, flags: CastleFlags) => updateCastleFlags(database, id, flags),
+  const { mutate: updateProgress } = useDatabaseMutation(
+    (database, fields: CastleProgressFields) => updateCastleProgress(database, id, fields),
     { onSuccess: () => playHaptic('impact') },
   );
   return (
@@ -33,7 +36,7 @@ export function VisitControls({ castle }: { castle: CastleSummary }): ReactNode 
           label={t('records.wishList')}
           glyph={isOnWishList ? BookmarkCheck : Bookmark}
           variant={isOnWishList ? 'primary' : 'tonal'}
-          onPress={() => updateFlags({ isOnWishList: !isOnWishList })}
+          onPress={() => updateProgress({ isOnWishList: !isOnWishList })}
         />
         {(isMarkedVisited || castle.visitCount === 0) && (
           <Button
@@ -42,14 +45,14 @@ export function VisitControls({ castle }: { castle: CastleSummary }): ReactNode 
             label={t(isMarkedVisited ? 'castles.markedVisited' : 'castles.markVisited')}
             glyph={isMarkedVisited ? CircleCheck : Stamp}
             variant={isMarkedVisited ? 'primary' : 'tonal'}
-            onPress={() => updateFlags({ isMarkedVisited: !isMarkedVisited })}
+            onPress={() => updateProgress({ isMarkedVisited: !isMarkedVisited })}
           />
         )}
       </ButtonRow>
       {castle.topCastleNumber === null && (
         <ListedNumberButton
           name={castle.name}
-          onAccept={(topCastleNumber) => updateFlags({ topCastleNumber })}
+          onAccept={(topCastleNumber) => updateProgress({ topCastleNumber })}
         />
       )}
     </>
