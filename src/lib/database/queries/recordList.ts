@@ -88,11 +88,11 @@ function getOrdering(order: RecordOrder, terms: string[]): Ordering {
       const isNameMatch = matchTerms(terms, false);
       const hasNameMatch = sql`exists (select 1 from records where kind = kinds.value and ${isNameMatch})`;
       const matchedKinds = sql`(select value from json_each(${JSON.stringify(RECORD_KINDS)}) as kinds where ${hasNameMatch})`;
-      const sections = sql`kind not in ${matchedKinds}, ${kindRank}`;
       return {
-        sectionKey: sql`kind`,
-        sections,
-        rows: sql`${sections}, not ${isNameMatch}, sortKey, id`,
+        // The unary plus makes SQLite scan the table, and not fetch each row through an index.
+        sectionKey: sql`+kind`,
+        sections: sql`min(not ${isNameMatch}), ${kindRank}`,
+        rows: sql`kind not in ${matchedKinds}, ${kindRank}, not ${isNameMatch}, sortKey, id`,
       };
     }
   }
