@@ -51,5 +51,6 @@ export async function migrateDatabase(
   for (const [index, script] of migrations.entries()) {
     if (index >= version) await applyMigration(connection, script, index + 1);
   }
-  await connection.execAsync('PRAGMA foreign_keys = ON');
+  // A search scans all keys. The default cache of 2 MB would read them from the file every time.
+  await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000');
 }
