@@ -90,6 +90,9 @@ test('the index jumps to the last section of a long list', async () => {
     .getByText(/^わきざか/)
     .first()
     .waitFor();
-  const { y } = await page.getByRole('heading', { name: 'わ' }).boundingBox();
+  // FlashList scrolls to a distant row in several steps, measuring rows on the way.
+  const header = await page.getByRole('heading', { name: 'わ' }).elementHandle();
+  await page.waitForFunction((element) => element.getBoundingClientRect().top < 250, header);
+  const { y } = await header.boundingBox();
   assert.ok(y > 100 && y < 250, `expected the header at the top of the list, got y=${y}`);
 });
